@@ -1,0 +1,70 @@
+// Reads what a keeper wrote about a cat, in Chinese, English, Japanese or a
+// mix, with word lists and a few rules of grammar. See docs/personality.md.
+
+import { findVerdicts } from './reader/attitudes';
+import { findClaims, type Claim } from './reader/claims';
+import { findCues } from './reader/cues';
+import { hasJapanese } from './reader/lexicons';
+import { applyNegations } from './reader/negation';
+import { findStandings } from './reader/standing';
+import { findRoutines, type Routine } from './reader/times';
+import { tokenize } from './reader/tokens';
+import { DAY_PARTS, INTERESTS, TRAITS, type Personality } from './types';
+
+export interface Description {
+  personality: string;
+  habits: string;
+}
+
+export function readPersonality({
+  personality,
+  habits,
+}: Description): Personality {
+  // The line break closes a last sentence that has no full stop.
+  const texts = [personality, habits].map(text => tokenize(`${text}\n`));
+  const amidJapanese = texts.some(hasJapanese);
+  const fields = texts.map(tokens =>
+    applyNegations(findCues(tokens, amidJapanese))
+  );
+  const isLate = fields.flat().some(cue => cue.meaning.kind === 'late');
+
+  const claims: Claim[] = [];
+  const routines: Routine[] = [];
+  for (const cues of fields) {
+    const verdicts = findVerdicts(cues);
+    const standings = findStandings(cues, verdicts, isLate);
+    claims.push(...findClaims(cues, verdicts, standings));
+    routines.push(...findRoutines(cues, standings));
+  }
+  return summarize(claims, routines);
+}
+
+function summarize(claims: Claim[], routines: Routine[]): Personality {
+  // Of two equally strong claims, the later one is the writer's last word.
+  const believed = new Map<Claim['about'], Claim>();
+  for (const claim of claims) {
+    const rival = believed.get(claim.about)?.strength ?? 0;
+    if (claim.strength >= rival) believed.set(claim.about, claim);
+  }
+  const partsWhen = (holds: (routine: Routine) => boolean) =>
+    DAY_PARTS.filter(part =>
+      routines.some(routine => routine.parts.includes(part) && holds(routine))
+    );
+
+  const result: Personality = {
+    traits: {},
+    likes: INTERESTS.filter(each => believed.get(each)?.positive === true),
+    dislikes: INTERESTS.filter(each => believed.get(each)?.positive === false),
+    activeAt: partsWhen(routine => routine.active),
+    habitTimes: {},
+  };
+  for (const trait of TRAITS) {
+    const claim = believed.get(trait);
+    if (claim) result.traits[trait] = claim.positive ? 'high' : 'low';
+  }
+  for (const interest of result.likes) {
+    const parts = partsWhen(routine => routine.interests.includes(interest));
+    if (parts.length > 0) result.habitTimes[interest] = parts;
+  }
+  return result;
+}

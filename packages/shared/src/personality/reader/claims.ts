@@ -1,0 +1,124 @@
+// Turns cues and verdicts into claims about the cat, each with a strength
+// that settles which of two opposite claims is believed.
+
+import type { Interest, Trait } from '../types';
+import type { Topic } from '../vocabulary/entries';
+import type { Verdict } from './attitudes';
+import type { Cue } from './cues';
+import type { Standing } from './standing';
+
+export interface Claim {
+  about: Trait | Interest;
+  /** A high trait, or a liked interest. */
+  positive: boolean;
+  strength: number;
+}
+
+const IMPLIED = 1;
+const STATED = 3;
+const PRESENT_FACTOR = 10;
+
+const TRAIT_OF_TOPIC: Record<Topic, Trait> = {
+  cats: 'catSociability',
+  people: 'affection',
+  strangers: 'boldness',
+  closeness: 'affection',
+  solitude: 'affection',
+  food: 'appetite',
+  exercise: 'energy',
+  talking: 'voice',
+  commotion: 'boldness',
+};
+
+export function findClaims(
+  cues: readonly Cue[],
+  verdicts: readonly Verdict[],
+  standings: readonly Standing[]
+): Claim[] {
+  const verdictsOn = cues.map((): Verdict[] => []);
+  for (const verdict of verdicts) verdictsOn[verdict.object]?.push(verdict);
+
+  const claims: Claim[] = [];
+  let bygone: Claim[] = [];
+  const add = (claim: Claim | undefined, at: number) => {
+    if (!claim) return;
+    if (standings[at] === 'present') {
+      claims.push({ ...claim, strength: claim.strength * PRESENT_FACTOR });
+      return;
+    }
+    bygone.push(claim);
+    if (standings[at] === 'past') claims.push(claim);
+  };
+
+  cues.forEach((cue, at) => {
+    if (cue.meaning.kind === 'noLonger') {
+      const ended = bygone;
+      bygone = [];
+      ended.forEach(claim => add({ ...claim, positive: !claim.positive }, at));
+    }
+    const all = verdictsOn[at] ?? [];
+    const felt = all.filter(each => !isMereUse(each));
+    if (felt.length === 0) add(claimOfMention(cue, all.length > 0), at);
+    for (const each of felt) add(claimOfVerdict(cue, each), each.source);
+  });
+  return claims;
+}
+
+const isMereUse = ({ attitude, favourable }: Verdict) =>
+  attitude === 'use' && favourable;
+
+function claimOfMention(
+  { meaning, negated }: Cue,
+  isUsed: boolean
+): Claim | undefined {
+  if (meaning.kind === 'trait') {
+    const positive = (meaning.level === 'high') !== negated;
+    return { about: meaning.trait, positive, strength: STATED };
+  }
+  if (meaning.kind === 'shunned' && !negated) {
+    return { about: meaning.interest, positive: false, strength: STATED };
+  }
+  if (meaning.kind === 'interest' && (isUsed || meaning.form !== 'hint')) {
+    return { about: meaning.interest, positive: true, strength: IMPLIED };
+  }
+  return undefined;
+}
+
+function claimOfVerdict(cue: Cue, verdict: Verdict): Claim | undefined {
+  const { meaning } = cue;
+  const { favourable } = verdict;
+  switch (meaning.kind) {
+    case 'interest':
+      return {
+        about: meaning.interest,
+        positive: favourable,
+        strength: STATED,
+      };
+    case 'trait':
+      return claimOfMention(
+        { ...cue, negated: cue.negated === favourable },
+        false
+      );
+    case 'topic':
+      return claimOfTopic(meaning.topic, verdict);
+    case 'otherCat':
+      return claimOfTopic('cats', verdict);
+    default:
+      return undefined;
+  }
+}
+
+function claimOfTopic(
+  topic: Topic,
+  { attitude, favourable }: Verdict
+): Claim | undefined {
+  const fears = attitude === 'fear';
+  if (topic === 'commotion' && !fears) return undefined;
+  const isDeed = topic === 'talking' || topic === 'closeness';
+  if (attitude === 'use' && !isDeed) return undefined;
+  return {
+    about: topic === 'people' && fears ? 'boldness' : TRAIT_OF_TOPIC[topic],
+    positive: favourable !== (topic === 'solitude'),
+    strength: topic === 'cats' ? STATED : IMPLIED,
+  };
+}

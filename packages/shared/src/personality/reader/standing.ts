@@ -1,0 +1,54 @@
+// Decides which cues describe this cat as it is, and which describe its
+// past, a false impression, another animal or the owner.
+
+import type { Verdict } from './attitudes';
+import { endsClause } from './clauses';
+import type { Cue } from './cues';
+
+export type Standing = 'present' | 'past' | 'void';
+
+export function findStandings(
+  cues: readonly Cue[],
+  verdicts: readonly Verdict[],
+  isLate: boolean
+): Standing[] {
+  const objects = new Set(verdicts.map(verdict => verdict.object));
+  const kinds = cues.map(cue => cue.meaning.kind);
+  const lastChange = Math.max(
+    ...(['now', 'noLonger', 'contrast'] as const).map(kind =>
+      kinds.lastIndexOf(kind)
+    )
+  );
+  const standings: Standing[] = [];
+  let tense: Standing = 'present';
+  let aboutOther = false;
+  let seeming = false;
+  let clauseStart = 0;
+
+  cues.forEach((cue, at) => {
+    const { kind } = cue.meaning;
+    if (kind === 'past') {
+      // A past that nothing replaces is how people write of a late cat.
+      tense = isLate || at > lastChange ? 'past' : 'void';
+      // English puts it last: "shy as a kitten".
+      if (cue.latin && !kinds.slice(clauseStart, at).includes('now')) {
+        standings.fill(tense, clauseStart);
+      }
+    }
+    if (kind === 'seeming') seeming = true;
+    if (kind === 'someoneElse') aboutOther = true;
+    if (kind === 'otherCat' && !objects.has(at)) aboutOther = true;
+    if (kind === 'thisCat') aboutOther = false;
+    if (kind === 'now' || kind === 'noLonger') tense = 'present';
+    if (kind === 'stop' || kind === 'contrast') {
+      tense = 'present';
+      aboutOther = false;
+    }
+    if (endsClause(cue)) {
+      seeming = false;
+      clauseStart = at + 1;
+    }
+    standings.push(aboutOther || seeming ? 'void' : tense);
+  });
+  return standings;
+}
