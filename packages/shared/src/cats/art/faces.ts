@@ -1,0 +1,101 @@
+// Eyes and mouths, shared by every head.
+
+import { grid } from '../rig/grid';
+
+/**
+ * The eye on the picture's left. O pupil, U upper rim, Q iris at the side,
+ * q iris below, * glint, - lid.
+ */
+export const EYES = {
+  open: grid`
+    .UU.
+    U*OU
+    QOOQ
+    .qq.
+  `,
+  almond: grid`
+    UUU.
+    U*OU
+    QOOQ
+    .qq.
+  `,
+  wide: grid`
+    .UU.
+    U*OU
+    UOOU
+    .Qq.
+  `,
+  drowsy: grid`
+    ....
+    ----
+    QOOQ
+    .qq.
+  `,
+  shut: grid`
+    ....
+    ....
+    -..-
+    .--.
+  `,
+  happy: grid`
+    ....
+    .--.
+    -..-
+    ....
+  `,
+  squeezed: grid`
+    ....
+    --..
+    ..--
+    --..
+  `,
+};
+
+/**
+ * The nose is in the middle of the second row. M muzzle, m muzzle in shade,
+ * N nose, ~ lip, R open mouth, @ tongue.
+ */
+export const MOUTHS = {
+  closed: grid`
+    ...MMM...
+    ..MMNMM..
+    MM~M~M~MM
+    MMm~m~mMM
+    .MMMMMMM.
+    ..mmmmm..
+  `,
+  open: grid`
+    ...MMM...
+    ..MMNMM..
+    MM~M~M~MM
+    MMM~R~MMM
+    .MMM@MMM.
+    ..mmmmm..
+  `,
+  wide: grid`
+    ...MMM...
+    ..MMNMM..
+    MMMRRRMMM
+    MMRR@RRMM
+    .MR@@@RM.
+    ..mRRRm..
+  `,
+  lick: grid`
+    ...MMM...
+    ..MMNMM..
+    MM~M~M~MM
+    MMm~@~mMM
+    .MMM@MMM.
+    ..mmmmm..
+  `,
+};
+
+/** The folds on a hairless brow, from the row under the crown. */
+export const WRINKLES = grid`
+  .hhhhh.
+  .......
+  ..hhh..
+`;
+
+export type EyesId = keyof typeof EYES;
+export type MouthId = keyof typeof MOUTHS;

@@ -1,0 +1,138 @@
+// Head shapes from the front, without ears or face.
+// H fur, h fur in shade, + sheen.
+
+import { grid } from '../rig/grid';
+
+/** The nose, which anchors the head, is on this row of the middle column. */
+export const NOSE_ROW = 7;
+
+export const SKULLS = {
+  round: grid`
+    ....HHHHHHHHHHHHH....
+    ..HHH++HHHHHHHHHHHh..
+    .HHH++HHHHHHHHHHHHHh.
+    .HH+HHHHHHHHHHHHHHHh.
+    .HHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHh.
+    ..HHHHHHHHHHHHHHHhh..
+    ....hhhhhhhhhhhhh....
+  `,
+  dome: grid`
+    ......HHHHHHHHH......
+    ....H++HHHHHHHHHh....
+    ..HH++HHHHHHHHHHHHh..
+    .HH+HHHHHHHHHHHHHHHh.
+    .HHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHh.
+    ..HHHHHHHHHHHHHHhhh..
+    .....hhhhhhhhhhh.....
+  `,
+  jowly: grid`
+    ......HHHHHHHHHHH......
+    ....HH++HHHHHHHHHHh....
+    ...HH++HHHHHHHHHHHHh...
+    ..HH+HHHHHHHHHHHHHHHh..
+    ..HHHHHHHHHHHHHHHHHHh..
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHHHh.
+    ..HHHHHHHHHHHHHHHHhhh..
+    .....hhhhhhhhhhhhh.....
+  `,
+  heart: grid`
+    ....HHHHHHHHHHHHH....
+    ...HH++HHHHHHHHHHh...
+    ..HH++HHHHHHHHHHHHh..
+    .HH+HHHHHHHHHHHHHHHh.
+    .HHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHh.
+    .HHHHHHHHHHHHHHHHHHh.
+    ..HHHHHHHHHHHHHHHhh..
+    ....HHHHHHHHHHHhh....
+    ......hhhhhhhhh......
+  `,
+  oval: grid`
+    ....HHHHHHHHHHH....
+    ..HHH++HHHHHHHHHh..
+    .HHH++HHHHHHHHHHHh.
+    .HH+HHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHh.
+    .HHHHHHHHHHHHHHHhh.
+    ...HHHHHHHHHHHhh...
+    .....hhhhhhhhh.....
+  `,
+  wedge: grid`
+    ....HHHHHHHHHHH....
+    ..HHH++HHHHHHHHHh..
+    .HHH++HHHHHHHHHHHh.
+    HHH+HHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHh.
+    .HHHHHHHHHHHHHHHHh.
+    ..HHHHHHHHHHHHHhh..
+    ....HHHHHHHHHhh....
+    ......hhhhhhh......
+  `,
+  puff: grid`
+    ......HHHHHHHHHHH......
+    ....HH++HHHHHHHHHHh....
+    ..HHH++HHHHHHHHHHHHHh..
+    ..HH+HHHHHHHHHHHHHHHh..
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHHHh
+    HHHHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHhhh
+    ..hh.hhhhhhhhhhhhh.hh..
+  `,
+  shaggy: grid`
+    .....HHHHHHHHHHHHH.....
+    ...HHH++HHHHHHHHHHHh...
+    ..HHH++HHHHHHHHHHHHHh..
+    ..HH+HHHHHHHHHHHHHHHh..
+    ..HHHHHHHHHHHHHHHHHHh..
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHHHh
+    ..HHHHHHHHHHHHHHHHHHh..
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHHhh
+    ..HHHHHHHHHHHHHHHHHhh..
+    ..h..hhhhhhhhhhhhh..h..
+  `,
+  whiskered: grid`
+    .....HHHHHHHHHHHHH.....
+    ...HHH++HHHHHHHHHHHh...
+    ..HHH++HHHHHHHHHHHHHh..
+    ..HH+HHHHHHHHHHHHHHHh..
+    ..HHHHHHHHHHHHHHHHHHh..
+    ..HHHHHHHHHHHHHHHHHHh..
+    HHHHHHHHHHHHHHHHHHHHHHh
+    .HHHHHHHHHHHHHHHHHHHHh.
+    HHHHHHHHHHHHHHHHHHHHHhh
+    ..HHHHHHHHHHHHHHHHHhh..
+    ....HHHHHHHHHHHHHhh....
+    ......hhhhhhhhhhh......
+  `,
+};
+
+export type SkullId = keyof typeof SKULLS;

@@ -1,0 +1,84 @@
+// Text grids as lists of lettered cells, and the ways a build reshapes them.
+
+import { gridRows, type Point } from '../../pixels/image';
+
+export interface Cell extends Point {
+  letter: string;
+  /** Nothing lies above it, so it catches the rim light. */
+  isTop: boolean;
+}
+
+export interface Grid {
+  rows: readonly string[];
+  width: number;
+  height: number;
+  cells: readonly Cell[];
+}
+
+function fromRows(rows: readonly string[]): Grid {
+  const cells: Cell[] = [];
+  rows.forEach((row, y) => {
+    for (let x = 0; x < row.length; x++) {
+      const letter = row.charAt(x);
+      const isTop = y === 0 || rows[y - 1]?.charAt(x) === '.';
+      if (letter !== '.') cells.push({ x, y, letter, isTop });
+    }
+  });
+  return { rows, width: rows[0]?.length ?? 0, height: rows.length, cells };
+}
+
+/** A template tag. Ragged rows throw, so a slip in the art fails on import. */
+export function grid([text = '']: TemplateStringsArray): Grid {
+  const parsed = fromRows(gridRows(text));
+  if (parsed.rows.some(row => row.length !== parsed.width)) {
+    throw new Error(`The rows of this grid differ in length:${text}`);
+  }
+  return parsed;
+}
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(most, value));
+}
+
+/** Beyond its edges a grid repeats its outermost letters. */
+export function letterAt(
+  { rows, width, height }: Grid,
+  x: number,
+  y: number
+): string {
+  return rows[clamp(y, 0, height - 1)]?.charAt(clamp(x, 0, width - 1)) ?? '.';
+}
+
+function repeatedAt<T>(items: readonly T[], index: number, extra: number): T[] {
+  const copies = items
+    .slice(index, index + 1)
+    .flatMap(item => Array<T>(Math.max(0, extra)).fill(item));
+  return [
+    ...items.slice(0, index),
+    ...copies,
+    ...items.slice(index + Math.max(0, -extra)),
+  ];
+}
+
+/** Repeats row `y`, or cuts rows from there down when `extra` is negative. */
+export function heightened(source: Grid, y: number, extra: number): Grid {
+  return extra === 0 ? source : fromRows(repeatedAt(source.rows, y, extra));
+}
+
+/** Repeats or cuts `extra` columns on each side, `inset` from the edge. */
+export function widened(source: Grid, inset: number, extra: number): Grid {
+  if (extra === 0) return source;
+  const cut = Math.max(0, -extra);
+  const added = Math.max(0, extra);
+  const right = source.width - inset;
+  return fromRows(
+    source.rows.map(
+      row =>
+        row.slice(0, inset) +
+        row.charAt(inset).repeat(added) +
+        row.slice(inset + cut, right - cut) +
+        row.charAt(right - 1).repeat(added) +
+        row.slice(right)
+    )
+  );
+}

@@ -1,0 +1,35 @@
+// Plays an animation's poses on a cat made of a breed, a pattern and markings.
+
+import { mirrored, type Clip, type PixelImage } from '../../pixels/image';
+import type { AnimationId } from '../animationIds';
+import { BREEDS } from '../breeds';
+import type { CatLook, Facing } from '../look';
+import { PATTERNS } from '../patterns';
+import { ANIMATIONS } from '../poses/animations';
+import type { Pose } from '../poses/pose';
+import { coatOf } from './coat';
+import { figureImage, figureOf } from './figure';
+
+export function riggedClip(
+  look: CatLook,
+  isAngel: boolean,
+  animation: AnimationId,
+  facing: Facing
+): Clip {
+  const { poses, frameMs, playsOnce } = ANIMATIONS[animation];
+  const coat = coatOf(look, PATTERNS[look.patternId].layout, facing);
+  const draw = (pose: Pose) => {
+    const image = figureImage(
+      figureOf(pose, BREEDS[look.breedId], coat),
+      isAngel
+    );
+    return facing === 'left' ? image : mirrored(image);
+  };
+  const drawn = new Map<Pose, PixelImage>();
+  const frames = poses.map(pose => {
+    const image = drawn.get(pose) ?? draw(pose);
+    drawn.set(pose, image);
+    return image;
+  });
+  return { frames, frameMs, loops: !playsOnce };
+}
