@@ -1,0 +1,48 @@
+// Draws an empty room: its background, the view, and the light of the hour.
+
+import type { PixelImage } from '../../pixels/image';
+import type { Ambience } from '../ambience';
+import type { BackgroundId } from '../geometry';
+import { BACKGROUNDS } from './backgrounds';
+import { paintCurtains } from './curtains';
+import type { Pool } from './lightMap';
+import { Painter, type Bounds } from './painter';
+import { roomLight, type Lamp } from './roomLight';
+import { paintSill, paintWindow } from './window';
+
+export interface BackdropOptions {
+  backgroundId: BackgroundId;
+  ambience: Ambience;
+  /** In whole room pixels. It may reach past the room on every side. */
+  bounds: Bounds;
+  /** The lamps that are lit. Daylight outshines them. */
+  lights: readonly Lamp[];
+}
+
+/** The room before any light falls on it, with its pixels still tagged. */
+export function drawUnlitRoom(
+  backgroundId: BackgroundId,
+  ambience: Ambience,
+  bounds: Bounds
+): { image: PixelImage; fixtures: Pool[] } {
+  const background = BACKGROUNDS[backgroundId];
+  const paint = new Painter(bounds);
+  background.paintShell(paint, ambience);
+  paintWindow(paint, background, ambience);
+  paintCurtains(paint, background.curtains, ambience);
+  paintSill(paint, background.window);
+  const fixtures = background.paintCharms(paint, ambience);
+  return { image: paint.image, fixtures };
+}
+
+export function drawBackdrop({
+  backgroundId,
+  ambience,
+  bounds,
+  lights,
+}: BackdropOptions): PixelImage {
+  const { image, fixtures } = drawUnlitRoom(backgroundId, ambience, bounds);
+  const { window } = BACKGROUNDS[backgroundId];
+  roomLight({ bounds, ambience, window, fixtures, lights }).applyTo(image);
+  return image;
+}

@@ -1,0 +1,99 @@
+// Where light falls in a room: the sunbeam, the moonbeam and the lamps' pools.
+
+import { sunbeam, type Ambience, type Sunbeam } from '../ambience';
+import { FLOOR_TOP, WINDOW } from '../geometry';
+import { LightMap, NIGHT_RINGS, type Pool, type Rings } from './lightMap';
+import { lightsAreOn } from './materials';
+import type { Bounds } from './painter';
+import type { WindowStyle } from './styles/types';
+import { TONES, type Tone } from './tones';
+
+export interface Lamp {
+  /** The bulb, in room pixels. */
+  x: number;
+  y: number;
+  /** Where the floor is under the bulb. */
+  floorY: number;
+  radius: number;
+}
+
+interface Room {
+  bounds: Bounds;
+  ambience: Ambience;
+  window: WindowStyle;
+  fixtures: readonly Pool[];
+  lights: readonly Lamp[];
+}
+
+type Bars = Pick<WindowStyle, 'uprights' | 'rails'>;
+
+const NO_BARS: Bars = { uprights: [], rails: [] };
+const TWILIGHT_RINGS: Rings = [{ tone: TONES.lampCore, reach: 0.6 }];
+/** The moon hangs where the sun does at this step. */
+const MOON_STEP = 2;
+
+function ambientTone({ light, temperature }: Ambience): Tone {
+  if (temperature === 'mild') return TONES[light];
+  return color => TONES[temperature](TONES[light](color));
+}
+
+function lightBeam(
+  map: LightMap,
+  { top, bottom, topLeft, bottomLeft, width }: Sunbeam,
+  { uprights, rails }: Bars,
+  tone: Tone,
+  spread = 0
+): void {
+  const depth = bottom - top;
+  const cuts = uprights.map(x => Math.round((x / WINDOW.width) * width));
+  // The top of the window lights the far end of the beam.
+  const railRows = rails.map(y => bottom - (y / WINDOW.height) * depth);
+  for (let y = top - spread; y < bottom + spread; y++) {
+    if (railRows.some(row => Math.abs(row - y - 0.25) < 1 - spread)) continue;
+    const left = topLeft + ((bottomLeft - topLeft) * (y - top)) / depth;
+    [-2, ...cuts].forEach((from, pane) => {
+      const to = cuts[pane] ?? width + 1;
+      map.lightRow(y, left + from + 2 - spread, left + to - 1 + spread, tone);
+    });
+  }
+}
+
+/** A lamp lights the wall less the further into the room it stands. */
+function poolsOf({ x, y, floorY, radius }: Lamp): Pool[] {
+  const fromWall = Math.max(0, floorY - FLOOR_TOP);
+  const onWall = Math.sqrt(Math.max(0, radius ** 2 - (fromWall * 1.3) ** 2));
+  return [
+    {
+      x,
+      y: floorY,
+      radiusX: radius * 1.15,
+      radiusY: radius * 0.75,
+      top: FLOOR_TOP,
+    },
+    { x, y, radiusX: onWall, radiusY: onWall, bottom: FLOOR_TOP },
+  ];
+}
+
+export function roomLight(room: Room): LightMap {
+  const { ambience } = room;
+  const { light, sunStep, temperature } = ambience;
+  const map = new LightMap(room.bounds, ambientTone(ambience));
+  const bars = temperature === 'hot' ? NO_BARS : room.window;
+  const pools = [
+    ...(lightsAreOn(ambience) ? room.fixtures : []),
+    ...room.lights.flatMap(poolsOf),
+  ];
+
+  if (light === 'night') {
+    lightBeam(map, sunbeam(MOON_STEP), bars, TONES.moonlight);
+    map.lightPools(pools, NIGHT_RINGS);
+    return map;
+  }
+  if (light !== 'day') map.lightPools(pools, TWILIGHT_RINGS);
+  if (sunStep !== null) {
+    const tone = light === 'day' ? TONES.sunlight : TONES.lowSunlight;
+    lightBeam(map, sunbeam(sunStep), bars, TONES.sunFringe, 1);
+    lightBeam(map, sunbeam(sunStep), bars, tone);
+  }
+  return map;
+}

@@ -1,0 +1,185 @@
+// A city loft: old brick, a steel girder, parquet, a radiator, bare bulbs
+// and a neon fish.
+
+import { PALETTE } from '../../../pixels/palette';
+import type { Ambience } from '../../ambience';
+import { FLOOR_TOP } from '../../geometry';
+import type { Pool } from '../lightMap';
+import {
+  BRASS,
+  GREEN,
+  IRON,
+  IVORY,
+  lampColor,
+  material,
+  PINE,
+  PINK,
+  STEEL,
+  TEAL,
+} from '../materials';
+import { paintBush } from '../outdoors/foliage';
+import { paintCityView } from '../outdoors/views';
+import { cycle, scatter, steps, type Painter } from '../painter';
+import { paintDoor, paintIvy, paintPosts } from './parts';
+import type { Background } from './types';
+
+const { amber, cream, ink, rose, teal } = PALETTE;
+
+const MORTAR = '#d3a48e';
+const BRICKS = ['#bf7a66', '#bf7a66', '#c6846c', '#b6705f'] as const;
+const PARQUET = material('#a38b80', '#b79f90', '#bfa898', '#c7b1a0');
+const MUSTARD = material('#96602e', '#cf9440', '#e8b554', '#f6d382');
+
+const NEON_FISH = `
+  ......nnnnnnn...........
+  ....nn.......nn......nn.
+  ..nn...........nn...n.n.
+  .n......p........n.n..n.
+  n...p....p..p.....n...n.
+  n........p...p........n.
+  n........p..p.....n...n.
+  .n......p........n.n..n.
+  ..nn...........nn...n.n.
+  ....nn.......nn......nn.
+  ......nnnnnnn...........`;
+
+const BULB = `
+  ..kkk..
+  ..kbk..
+  ..kkk..
+  ..eye..
+  .eyyye.
+  eywyyye
+  eywfyye
+  eyyfyye
+  .eyyye.
+  ..eee..`;
+
+function paintBrick(paint: Painter): void {
+  paint.band(paint.top, FLOOR_TOP - paint.top, MORTAR);
+  for (const y of steps(-42, 68, 6)) {
+    for (const x of paint.across(16, cycle([0, 8], y / 6))) {
+      paint.rect(x, y, 15, 5, cycle(BRICKS, scatter(x, y, 4)));
+    }
+  }
+  paint.band(68, 20, teal[1]);
+  for (const x of paint.across(24, 3)) {
+    paint.rect(x, 72, 18, 9, teal[0]);
+    paint.rect(x + 1, 73, 17, 8, teal[2]);
+    paint.rect(x + 1, 73, 16, 7, teal[1]);
+  }
+  paint.moulding(66, [teal[0], teal[3], teal[2], teal[0]]);
+  paint.moulding(83, [teal[0], teal[2], teal[1], teal[1], ink[0]]);
+}
+
+function paintDuct(paint: Painter): void {
+  paint.band(paint.top, -42 - paint.top, ink[2]);
+  for (const x of paint.across(48, 22)) {
+    paint.rect(x, paint.top, 4, -42 - paint.top, ink[1]);
+  }
+  const { edge, shade, base, light } = STEEL;
+  paint.band(-52, 13, base);
+  paint.moulding(-53, [ink[1], base, light, light]);
+  paint.moulding(-44, [shade, shade, shade, edge, ink[1]]);
+  paint.shadowBand(-39, 3);
+  for (const x of paint.across(48, 22)) paint.block(x, -54, 4, 16, STEEL, 1);
+}
+
+function paintGirder(paint: Painter): void {
+  const { edge, shade, base, light } = IRON;
+  paint.moulding(-4, [edge, light, edge, shade, base, base, base, light, edge]);
+  for (const x of paint.across(12, 6)) paint.dot(x, 1, ink[4]);
+  paint.shadowBand(5, 2);
+}
+
+/** Squares of four slats, laid alternately along and across. */
+function paintParquet(paint: Painter): void {
+  const { edge, shade, base, light } = PARQUET;
+  paint.band(FLOOR_TOP, paint.bottom - FLOOR_TOP, edge);
+  for (const y of steps(FLOOR_TOP, paint.bottom, 32)) {
+    for (const x of paint.across(32)) {
+      const runsAcross = (x + y - FLOOR_TOP) % 64 === 0;
+      for (const slat of steps(0, 32, 8)) {
+        const hex = cycle([shade, base, light], scatter(x + slat, y, 3));
+        const grain = 3 + scatter(x, y + slat, 40);
+        if (runsAcross) paint.rect(x, y + slat, 31, 7, hex);
+        else paint.rect(x + slat, y, 7, 31, hex);
+        if (grain > 20) continue;
+        if (runsAcross) paint.rect(x + grain, y + slat + 3, 7, 1, '#ae9688');
+        else paint.rect(x + slat + 3, y + grain, 1, 7, '#ae9688');
+      }
+    }
+  }
+  paint.shadowBand(FLOOR_TOP, 3);
+}
+
+function paintRadiator(paint: Painter): void {
+  paint.shadow(2, 2, 38, 13);
+  paint.box(-4, 9, 45, 3, IVORY.shade, IVORY.edge);
+  for (const x of steps(0, 36, 4)) paint.block(x, 0, 5, 15, IVORY, 1);
+  paint.rect(39, 7, 1, 9, IVORY.edge);
+  paint.rect(38, 5, 3, 2, rose[1]);
+}
+
+/** Books and plants that have crept along the girder. */
+function paintClutter(paint: Painter): void {
+  [TEAL, BRASS, IVORY, PINK, TEAL].forEach((cover, index) => {
+    const height = 11 + scatter(index, 2, 4);
+    paint.block(70 + index * 4, -3 - height, 5, height, cover);
+  });
+  for (const x of [10, 180]) {
+    paint.block(x - 6, -12, 12, 9, IVORY, 1);
+    paintBush(paint, x, -16, GREEN);
+  }
+  paintIvy(paint, 3, -13, 18);
+  paintIvy(paint, 187, -13, 34);
+}
+
+function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
+  paintRadiator(paint.from(37, 72));
+  paintClutter(paint);
+  paint.shadow(30, -27, 32, 19);
+  paint.box(28, -29, 32, 19, ink[1], ink[0], 2);
+  paint.grid(32, -25, NEON_FISH, {
+    n: lampColor(ambience, teal[3], '#9ff4ea'),
+    p: lampColor(ambience, rose[3], '#ffa8c8'),
+  });
+  const bulbs = [
+    { x: 118, y: -24 },
+    { x: 138, y: -17 },
+    { x: 158, y: -27 },
+  ];
+  return bulbs.map(({ x, y }) => {
+    paint.rect(x, -39, 1, y + 39, ink[0]);
+    paint.grid(x - 3, y, BULB, {
+      k: ink[0],
+      b: amber[2],
+      e: lampColor(ambience, cream[2], amber[3]),
+      y: lampColor(ambience, cream[3]),
+      w: lampColor(ambience, cream[4], cream[4]),
+      f: lampColor(ambience, amber[2], cream[4]),
+    });
+    return { x, y: y + 6, radiusX: 36, radiusY: 36 };
+  });
+}
+
+export const LOFT: Background = {
+  names: {
+    'zh-Hant': '紅磚閣樓',
+    'zh-Hans': '红砖阁楼',
+    en: 'City loft',
+    ja: 'レンガのロフト',
+  },
+  window: { frame: IRON, sill: PINE, uprights: [22, 43], rails: [20] },
+  curtains: { cloth: MUSTARD, tie: TEAL, rod: IRON },
+  paintShell(paint) {
+    paintBrick(paint);
+    paintDuct(paint);
+    paintParquet(paint);
+    paintDoor(paint, MUSTARD, IRON);
+    paintPosts(paint, 0, IRON);
+    paintGirder(paint);
+  },
+  paintView: paintCityView,
+  paintCharms,
+};
