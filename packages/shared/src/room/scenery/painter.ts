@@ -36,7 +36,10 @@ export function scatter(x: number, y: number, limit: number): number {
 }
 
 /** The item at `index`, going round the list in either direction. */
-export function cycle<T>(items: readonly [T, ...T[]], index: number): T {
+export function cycle<const Items extends readonly [unknown, ...unknown[]]>(
+  items: Items,
+  index: number
+): Items[number] {
   const { length } = items;
   return items[((Math.floor(index) % length) + length) % length] ?? items[0];
 }
