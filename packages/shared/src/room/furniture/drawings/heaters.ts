@@ -1,0 +1,123 @@
+// Sources of warmth for cold days.
+
+import { PALETTE } from '../../../pixels/palette';
+import {
+  CORAL,
+  INDIGO,
+  IRON,
+  PINE,
+  STEEL,
+  WALNUT,
+} from '../painting/materials';
+import type { Drawing } from '../painting/painter';
+import type { Sprite } from '../painting/paletteGrid';
+import { area, box, dots, oval, path } from '../painting/shape';
+import { BLOSSOM, STEAM, TANGERINE } from './ornaments';
+import { gingham } from './parts';
+
+const { amber, cream, ink, rose, teal, wood } = PALETTE;
+
+const KETTLE: Sprite = {
+  edge: amber[0],
+  grid: `
+    .....ffff...
+    ....f....f..
+    ....f.ff.f..
+    o...oonnnm..
+    on.oeonnnnm.
+    .nnoonnnnnm.
+    ..nnnnnnnmm.
+    ...mmmmmmml.
+  `,
+};
+
+const FLAMES = `
+  ..m....m..m.
+  .mnm..mnm.m.
+  .mom.mnonmnm
+  mnonmnoeonom
+  noeonoeeeoon
+  FGFFGFFGFFGF
+`;
+
+export const kotatsu: Drawing = {
+  height: 42,
+  draw(paint) {
+    paint.shadow(box(2, 24, 66, 20, 5));
+    const quilt = area('8,6 56,6 60,20 63,35 1,35 4,20')
+      .plus(oval(0, 30, 18, 11))
+      .plus(oval(46, 30, 18, 11))
+      .plus(oval(12, 30, 40, 11, 3));
+    paint.solid(quilt, CORAL, 2);
+    paint.fill(
+      quilt.minus(quilt.moved(0, -4)).within(quilt.moved(0, -3)),
+      cream[3]
+    );
+    dots('6,27 16,31 23,26 30,32 37,26 44,31 55,27').forEach((x, y) =>
+      paint.grid(x, y, BLOSSOM)
+    );
+    for (const fold of ['12,24 11,31 11,35', '51,24 52,31 52,35']) {
+      paint.darken(path(fold));
+      paint.lighten(path(fold).moved(1, 0));
+    }
+    paint.darken(box(9, 8, 51, 18, 2).within(quilt));
+    paint.solid(box(7, 2, 50, 21, 2), WALNUT);
+    paint.face(box(7, 2, 50, 19, 2), PINE);
+    for (const grain of [
+      '12,16 21,16',
+      '30,6 42,6',
+      '33,12 39,12',
+      '44,9 52,9',
+      '27,18 36,18',
+    ]) {
+      paint.fill(path(grain), wood[3]);
+    }
+    paint.darken(oval(11, 9, 17, 5));
+    dots('14,0 10,3 18,3').forEach((x, y) => paint.sprite(x, y, TANGERINE));
+    paint.solid(area('9,8 25,8 22,12 12,12'), INDIGO);
+  },
+};
+
+export const stove: Drawing = {
+  height: 42,
+  draw(paint) {
+    paint.shadow(oval(4, 34, 29, 10));
+    paint.solid(oval(3, 35, 26, 6, 2.5), IRON, 2);
+    paint.solid(box(6, 14, 20, 24, 2), [teal[0], teal[2], teal[3], teal[4]], 2);
+    paint.lighten(box(8, 17, 1, 18));
+    paint.darken(box(23, 17, 2, 19));
+    paint.solid(box(10, 21, 12, 9), [ink[1], amber[1], amber[1], amber[0]]);
+    paint.grid(10, 24, FLAMES);
+    paint.solid(box(15, 33, 2, 2), STEEL);
+    paint.fill(dots('10,34 12,34 19,34 21,34'), teal[0]);
+    paint.fill(
+      path('5,18 3,19 3,29 5,31').plus(path('26,18 28,19 28,29 26,31')),
+      ink[2]
+    );
+    paint.solid(oval(5, 11, 22, 7, 2.5), IRON, 2);
+    paint.sprite(9, 6, KETTLE);
+    paint.grid(7, 1, STEAM);
+  },
+};
+
+export const radiator: Drawing = {
+  height: 32,
+  draw(paint) {
+    paint.shadow(box(2, 26, 33, 8, 3));
+    for (const x of [4, 25]) paint.solid(box(x, 28, 3, 3, 1), IRON);
+    paint.fill(box(2, 10, 24, 16), amber[1]);
+    for (const x of [1, 6, 11, 16]) {
+      paint.solid(box(x, 6, 3, 22, 1), STEEL, 2);
+      paint.fill(box(x + 4, 13, 1, 11), amber[2]);
+    }
+    paint.solid(box(21, 6, 10, 22, 2), STEEL, 2);
+    paint.solid(box(24, 15, 4, 4, 1), IRON);
+    paint.fill(path('25,15 25,16'), cream[4]);
+    paint.fill(box(23, 22, 2, 2), rose[1]);
+    paint.fill(box(27, 22, 2, 2), amber[2]);
+    const pad = box(1, 1, 30, 10, 3);
+    paint.fill(pad.grown(), amber[0]);
+    gingham(paint, pad, amber[4], amber[3]);
+    paint.darken(pad.minus(pad.moved(0, -2)));
+  },
+};
