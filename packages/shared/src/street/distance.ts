@@ -31,9 +31,9 @@ export function drawSky(ambience: Ambience): PixelImage {
   paintSkyBands(paint, ambience, 15);
   if (ambience.light === 'night') {
     paintStars(paint, 70, 40);
-    paintMoon(paint, 104, 10);
+    paintMoon(paint, 150, 25);
   } else {
-    paintSun(paint, 146, ambience.light === 'day' ? 12 : 28, ambience);
+    paintSun(paint, 150, ambience.light === 'day' ? 25 : 31, ambience);
   }
   return finished(paint, ambience);
 }
@@ -41,7 +41,7 @@ export function drawSky(ambience: Ambience): PixelImage {
 export function drawClouds(ambience: Ambience): PixelImage {
   const paint = new Painter({ ...TILE, height: 40 });
   steps(4, TILE.width - 40, 54).forEach((x, index) => {
-    const y = cycle([13, 20, 30, 17, 26], index);
+    const y = cycle([15, 22, 32, 17, 27], index);
     paintCloud(paint, x, y, cycle([24, 38, 22, 34], index), ambience);
   });
   return finished(paint, ambience);

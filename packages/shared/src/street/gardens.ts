@@ -13,6 +13,7 @@ import {
   PINE,
   STEEL,
   TEAL,
+  type Material,
 } from '../room/scenery/materials';
 import {
   FOLIAGE,
@@ -20,7 +21,7 @@ import {
   paintLeaves,
   type Clump,
 } from '../room/scenery/outdoors/foliage';
-import { cycle, steps, type Painter } from '../room/scenery/painter';
+import { cycle, droop, steps, type Painter } from '../room/scenery/painter';
 import { paintPotPlant, paintSnow } from './shops/parts';
 
 const { amber, cream, ink, leaf, rose, sky, teal, wood } = PALETTE;
@@ -59,6 +60,24 @@ const POST_BOX = `
   eeeeeeeeeeee
   .gggggggggg.`;
 
+const LUCKY_CAT = `
+  ...ee.....ee..
+  ...epeeeeepe..
+  ...ewwwwwwwe..
+  .eewwwwwwwwwe.
+  ewewkkwwwkkwe.
+  ewewwwwpwwwwe.
+  ewepwwkwkwwpe.
+  ewwewwwwwwwe..
+  .ewwrrrrrrre..
+  ..ewwwwywwwwe.
+  ..ewwwwwweeee.
+  ..ewwyyyewwse.
+  ..ewwyryyeese.
+  ..ewwyyyywsse.
+  ..ewwsyyswwse.
+  ...eeeeeeeee..`;
+
 function paintTree(paint: Painter, { season }: Ambience): void {
   paint.taper(0, -44, [6, 8], 44, wood[0]);
   paint.taper(0, -44, [4, 6], 44, wood[1]);
@@ -69,6 +88,42 @@ function paintTree(paint: Painter, { season }: Ambience): void {
     paint.line(2, -33 + thickness, 13, -41 + thickness, bark);
   }
   paintLeaves(paint, CROWN, FOLIAGE[season]);
+}
+
+/** Pruned into flat pads, which leave the skyline showing between them. */
+function paintPine(paint: Painter, needles: Material): void {
+  [wood[2], wood[1], wood[0]].forEach((bark, x) => {
+    paint.line(x, 0, x + 3, -40, bark);
+    paint.line(x + 3, -40, x - 2, -60, bark);
+    paint.line(2, -43 + x, -10, -49 + x, bark);
+  });
+  paintBush(paint, -2, -62, needles);
+  paintBush(paint, -13, -51, needles);
+  paintBush(paint, 9, -38, needles);
+}
+
+function paintLanternString(paint: Painter, ambience: Ambience): void {
+  const span = 56;
+  paint.swag(0, 0, span, 5, wood[0]);
+  for (const x of steps(7, span - 4, 10)) {
+    const y = 1 + droop(x, span, 5);
+    const [paper, lit] = cycle(
+      [
+        [rose[2], '#ff9e66'],
+        [cream[4], amber[4]],
+      ],
+      x / 10
+    );
+    paint.box(
+      x - 2,
+      y,
+      5,
+      6,
+      lampColor(ambience, paper, lit),
+      lampColor(ambience, rose[1], amber[1]),
+      1
+    );
+  }
 }
 
 function paintBench(paint: Painter): void {
@@ -87,6 +142,7 @@ export function paintGarden(paint: Painter, ambience: Ambience): void {
   paint.shadow(0, -20, 64, 2);
   paint.block(-1, -24, 66, 4, IRON);
   paintSnow(paint.from(0, -24), 64, ambience);
+  paintLanternString(paint.from(0, -38), ambience);
   paint.grid(4, -15, POST_BOX, {
     ...legendOf(VERMILION),
     k: ink[0],
@@ -117,10 +173,16 @@ function paintDrinksMachine(paint: Painter, ambience: Ambience): void {
 }
 
 function paintGate(paint: Painter, ambience: Ambience): void {
-  paint.block(9, -17, 14, 13, PINE);
-  paint.rect(14, -14, 4, 7, lampColor(ambience, wood[0]));
-  paint.taper(16, -23, [6, 20], 6, leaf[0]);
-  paint.taper(16, -22, [5, 15], 4, teal[3]);
+  const lit = (hex: string) => lampColor(ambience, hex, hex);
+  paint.grid(9, -20, LUCKY_CAT, {
+    e: wood[1],
+    k: ink[1],
+    w: lit(cream[3]),
+    s: lit(cream[1]),
+    p: lit(rose[3]),
+    r: lit(rose[1]),
+    y: lit(amber[3]),
+  });
   paint.block(7, -5, 18, 5, STEEL);
   for (const x of [3, 25]) {
     paint.block(x, -36, 4, 38, VERMILION);
@@ -135,7 +197,7 @@ function paintGate(paint: Painter, ambience: Ambience): void {
 
 export function paintShrine(paint: Painter, ambience: Ambience): void {
   const hedge = ambience.season === 'winter' ? FOLIAGE.winter : GREEN;
-  paintTree(paint.from(36, -4), ambience);
+  paintPine(paint.from(40, 0), hedge);
   for (const x of steps(2, 64, 14)) {
     paintBush(paint, x + 5, -14, hedge);
     paintBush(paint, x, -6, hedge);

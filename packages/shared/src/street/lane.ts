@@ -1,12 +1,12 @@
 // The nearest layer: a row of shops and gardens under overhead wires.
 
-import type { PixelImage } from '../pixels/image';
+import { stamp, type PixelImage } from '../pixels/image';
 import { PALETTE } from '../pixels/palette';
 import type { Ambience } from '../room/ambience';
-import { LightMap, NIGHT_RINGS, type Pool } from '../room/scenery/lightMap';
-import { lampColor, STEEL } from '../room/scenery/materials';
+import { LightMap, LAMP_RINGS, type Pool } from '../room/scenery/lightMap';
+import { lampColor, lightsAreOn, STEEL } from '../room/scenery/materials';
 import { droop, Painter, steps } from '../room/scenery/painter';
-import { TONES, type Tone } from '../room/scenery/tones';
+import { applyTones, TONES, type Tone } from '../room/scenery/tones';
 import { paintGarden, paintShrine } from './gardens';
 import { PAVEMENT_Y, TILE } from './geometry';
 import { paintPaving } from './paving';
@@ -17,15 +17,19 @@ import { paintTeaShop } from './shops/teaShop';
 
 const { amber, cream, ink, teal, wood } = PALETTE;
 
-/** In painting order, so that trees stand behind the neighbouring eaves. */
-const PLOTS = [
+/** Gardens come first, so that trees stand behind the neighbouring eaves. */
+const GARDENS = [
   { x: 70, paintPlot: paintGarden },
   { x: 262, paintPlot: paintShrine },
+];
+const SHOPS = [
   { x: 4, paintPlot: paintNoodleShop },
   { x: 200, paintPlot: paintTeaShop },
   { x: 134, paintPlot: paintFishmonger },
   { x: 324, paintPlot: paintBakery },
 ];
+/** The top of the awnings. At night everything under it is lit. */
+const SHOPFRONT_TOP = PAVEMENT_Y - 43;
 
 /** The middle and reach of each patch of light at night. */
 const GLOWS = [
@@ -39,7 +43,7 @@ const GLOWS = [
 
 const POLE_X = 126;
 const WIRE_SPAN = TILE.width / 2;
-const WIRE_SAG = 9;
+const WIRE_SAG = 6;
 
 const SPARROW = `
   .bb...
@@ -47,8 +51,10 @@ const SPARROW = `
   .wbbbb
   .wwbb.`;
 
+const newLayer = () => new Painter(TILE).from(0, PAVEMENT_Y);
+
 export function laneTone({ light }: Ambience): Tone {
-  return light === 'night' ? TONES.streetNight : TONES[light];
+  return light === 'night' ? TONES.nightGlow : TONES[light];
 }
 
 function paintPole(paint: Painter, ambience: Ambience): void {
@@ -85,23 +91,68 @@ function paintWires(paint: Painter, { light }: Ambience): void {
 function nightPools(): Pool[] {
   const top = PAVEMENT_Y;
   return GLOWS.flatMap(({ x: middle, radius }) =>
-    [middle, middle + TILE.width].flatMap(x => [
-      { x, y: top - 18, radiusX: radius * 1.2, radiusY: 40, bottom: top },
-      { x, y: top + 5, radiusX: radius * 1.1, radiusY: 26, top },
+    [middle - TILE.width, middle, middle + TILE.width].flatMap(x => [
+      { x, y: top + 5, radiusX: radius * 1.25, radiusY: 27, top },
     ])
   );
 }
 
-export function drawLane(ambience: Ambience): PixelImage {
-  const paint = new Painter(TILE).from(0, PAVEMENT_Y);
+function drawGround(ambience: Ambience): PixelImage {
+  const paint = newLayer();
   paintPaving(paint, ambience);
-  const poles = paint.across(WIRE_SPAN, POLE_X);
-  for (const x of poles) paintWires(paint.from(x, 0), ambience);
-  for (const { x, paintPlot } of PLOTS) paintPlot(paint.from(x, 0), ambience);
-  for (const x of poles) paintPole(paint.from(x, 0), ambience);
-
   const light = new LightMap(TILE, laneTone(ambience));
-  if (ambience.light === 'night') light.lightPools(nightPools(), NIGHT_RINGS);
+  if (ambience.light === 'night') light.lightPools(nightPools(), LAMP_RINGS);
   light.applyTo(paint.image);
   return paint.image;
+}
+
+function drawShops(ambience: Ambience): PixelImage {
+  const paint = newLayer();
+  for (const { x, paintPlot } of SHOPS) paintPlot(paint.from(x, 0), ambience);
+  const isNight = ambience.light === 'night';
+  const light = new LightMap(
+    TILE,
+    isNight ? TONES.furnitureDark : TONES[ambience.light]
+  );
+  for (const y of lightsAreOn(ambience)
+    ? steps(SHOPFRONT_TOP, TILE.height, 1)
+    : []) {
+    light.lightRow(y, 0, TILE.width, TONES.furnitureLit);
+  }
+  light.applyTo(paint.image);
+  return paint.image;
+}
+
+/** Gardens and poles are lit whole, by the lanterns among them. */
+function drawRoadside(
+  { light }: Ambience,
+  paintAll: (paint: Painter) => void
+): PixelImage {
+  const paint = newLayer();
+  paintAll(paint);
+  applyTones(paint.image, [
+    light === 'night' ? TONES.lanternLit : TONES[light],
+  ]);
+  return paint.image;
+}
+
+export function drawLane(ambience: Ambience): PixelImage {
+  const gardens = drawRoadside(ambience, paint => {
+    for (const x of paint.across(WIRE_SPAN, POLE_X)) {
+      paintWires(paint.from(x, 0), ambience);
+    }
+    for (const { x, paintPlot } of GARDENS) {
+      paintPlot(paint.from(x, 0), ambience);
+    }
+  });
+  const poles = drawRoadside(ambience, paint => {
+    for (const x of paint.across(WIRE_SPAN, POLE_X)) {
+      paintPole(paint.from(x, 0), ambience);
+    }
+  });
+  const lane = drawGround(ambience);
+  for (const layer of [gardens, drawShops(ambience), poles]) {
+    stamp(lane, layer, 0, 0);
+  }
+  return lane;
 }

@@ -12,16 +12,17 @@ export interface Pool {
   radiusY: number;
   top?: number;
   bottom?: number;
+  /** How many rings it has, where a light is too faint for all of them. */
+  strength?: number;
 }
 
 /** From the outside in; `reach` is a share of the pool's radius. */
 export type Rings = readonly { tone: Tone; reach: number }[];
 
-export const NIGHT_RINGS: Rings = [
+export const LAMP_RINGS: Rings = [
   { tone: TONES.lampFar, reach: 1 },
-  { tone: TONES.lampMid, reach: 0.82 },
-  { tone: TONES.lampNear, reach: 0.63 },
-  { tone: TONES.lampCore, reach: 0.42 },
+  { tone: TONES.lampNear, reach: 0.74 },
+  { tone: TONES.lampCore, reach: 0.46 },
 ];
 
 export class LightMap {
@@ -47,9 +48,12 @@ export class LightMap {
 
   /** Ring by ring, so that neighbouring pools merge. */
   lightPools(pools: readonly Pool[], rings: Rings): void {
-    for (const { tone, reach } of rings) {
-      for (const pool of pools) this.lightRing(pool, reach, tone);
-    }
+    rings.forEach(({ tone, reach }, ring) => {
+      for (const pool of pools) {
+        if (ring < (pool.strength ?? rings.length))
+          this.lightRing(pool, reach, tone);
+      }
+    });
   }
 
   private lightRing(pool: Pool, reach: number, tone: Tone): void {
@@ -58,7 +62,7 @@ export class LightMap {
     const radiusY = pool.radiusY * reach;
     // Combing alternate rows softens the edge like a dither, at a fraction
     // of a dither's rectangles.
-    const comb = Math.min(1.5, Math.floor(radiusX / 12));
+    const comb = radiusX < 20 ? 0 : Math.ceil(radiusX / 60);
     const last = Math.min(bottom, pool.y + radiusY);
     for (let y = Math.max(top, Math.floor(pool.y - radiusY)); y < last; y++) {
       const rise = (y + 0.5 - pool.y) / radiusY;

@@ -1,9 +1,9 @@
 // Where light falls in a room: the sunbeam, the moonbeam and the lamps' pools.
 
 import { sunbeam, type Ambience, type Sunbeam } from '../ambience';
-import { FLOOR_TOP, WINDOW } from '../geometry';
-import { LightMap, NIGHT_RINGS, type Pool, type Rings } from './lightMap';
-import { lightsAreOn } from './materials';
+import { FLOOR_TOP, ROOM_WIDTH, WINDOW } from '../geometry';
+import { LightMap, LAMP_RINGS, type Pool, type Rings } from './lightMap';
+
 import type { Bounds } from './painter';
 import type { WindowStyle } from './styles/types';
 import { TONES, type Tone } from './tones';
@@ -29,6 +29,14 @@ type Bars = Pick<WindowStyle, 'uprights' | 'rails'>;
 
 const NO_BARS: Bars = { uprights: [], rails: [] };
 const TWILIGHT_RINGS: Rings = [{ tone: TONES.lampCore, reach: 0.6 }];
+/** Lifts the middle of the floor, so that a room with no lamp is not flat. */
+const NIGHT_GLOW: Pool = {
+  x: ROOM_WIDTH / 2,
+  y: 140,
+  radiusX: 100,
+  radiusY: 92,
+  top: FLOOR_TOP + 3,
+};
 /** The moon hangs where the sun does at this step. */
 const MOON_STEP = 2;
 
@@ -79,14 +87,12 @@ export function roomLight(room: Room): LightMap {
   const { light, sunStep, temperature } = ambience;
   const map = new LightMap(room.bounds, ambientTone(ambience));
   const bars = temperature === 'hot' ? NO_BARS : room.window;
-  const pools = [
-    ...(lightsAreOn(ambience) ? room.fixtures : []),
-    ...room.lights.flatMap(poolsOf),
-  ];
+  const pools = room.lights.flatMap(poolsOf);
 
   if (light === 'night') {
+    map.lightPools([NIGHT_GLOW], [{ tone: TONES.nightGlow, reach: 1 }]);
     lightBeam(map, sunbeam(MOON_STEP), bars, TONES.moonlight);
-    map.lightPools(pools, NIGHT_RINGS);
+    map.lightPools([...room.fixtures, ...pools], LAMP_RINGS);
     return map;
   }
   if (light !== 'day') map.lightPools(pools, TWILIGHT_RINGS);

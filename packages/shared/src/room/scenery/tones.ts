@@ -55,9 +55,9 @@ function filterTone(...gains: [number, number, number]): Tone {
 
 export const TONES = {
   day: (color: Color) => color,
-  dawn: rampTone('#14102a #463c58 #80708a #bfaab4 #f8e2e0', 0.82),
-  dusk: rampTone('#1c0e24 #4c3048 #875e66 #c4957f #f8cca4', 0.74),
-  night: rampTone('#17142b #282548 #38376a #48498a #6c6eac', 0.36),
+  dawn: rampTone('#14102a #423c5a #7a7090 #b8a8be #f2e0ec', 0.8),
+  dusk: rampTone('#1c1028 #46304e #7a5a74 #b48e9c #ecc6c0', 0.66),
+  night: rampTone('#100d20 #201d3c #33305e #484888 #6e6eae', 0.28),
   shadow: filterTone(0.87, 0.82, 0.85),
   cold: filterTone(0.88, 1.04, 1.1),
   hot: filterTone(1.06, 1, 0.88),
@@ -65,15 +65,15 @@ export const TONES = {
   lowSunlight: rampTone('#402020 #94583e #dc9660 #ffcb8c #ffe8b8', 0.4),
   sunFringe: rampTone('#301810 #80502e #c88c54 #f6c67e #ffeab8', 0.5),
   moonlight: rampTone('#1c1c38 #32355c #4b5388 #6672b2 #94a2d8', 0.28),
-  lampFar: rampTone('#1c162e #33284a #4c3e6c #635388 #8878a8', 0.42),
-  lampMid: rampTone('#22172e #402b46 #664664 #89647e #b08e9c', 0.5),
-  lampNear: rampTone('#26172a #4c3042 #7e545c #b08278 #d9b098', 0.6),
-  lampCore: rampTone('#2a1826 #57353a #936252 #d0a278 #ffdfa6', 0.68),
-  furnitureDark: rampTone('#17142b #2e2a4c #4a4674 #68659a #938fbe', 0.5),
+  nightGlow: rampTone('#120e24 #252042 #3c3668 #544f90 #7c76b4', 0.32),
+  lampFar: rampTone('#181228 #2e2344 #503c64 #76587e #9e84a4', 0.38),
+  lampNear: rampTone('#20142a #422a40 #724e5c #a67c7a #d2aa9c', 0.46),
+  lampCore: rampTone('#261626 #50303a #8c5e52 #cea07c #fcdcaa', 0.56),
+  furnitureDark: rampTone('#120f26 #2a2648 #494472 #6a669c #9894c2', 0.5),
   furnitureLit: rampTone('#1e1224 #46303e #7e6260 #c4a184 #fff2c4', 0.82),
   catTwilight: filterTone(1, 0.96, 0.93),
   catNight: rampTone('#100c20 #433e54 #787288 #b2abbc #ebe4ee', 0.9),
-  streetNight: rampTone('#17142b #2b2850 #403e72 #56558f #7774ac', 0.42),
+  lanternLit: rampTone('#161028 #342a4a #5e5074 #8e7a9c #c4b0c4', 0.62),
 } satisfies Record<string, Tone>;
 
 /** Works each colour out once, as a picture has few colours and many pixels. */

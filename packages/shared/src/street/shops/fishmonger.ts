@@ -11,7 +11,6 @@ import {
   MINT,
   PINE,
   PINK,
-  TEAL,
 } from '../../room/scenery/materials';
 import { steps, type Painter } from '../../room/scenery/painter';
 import { paintAwning, paintSnow } from './parts';
@@ -37,10 +36,13 @@ const SEA_BREAM = `
   .....eeeeeeeeeeee.........eee.`;
 
 const FISH = `
-  ..ssss...s
-  .bbbbbbsss
-  bkbbbbbbs.
-  .llllll.ss`;
+  ...eeeee......
+  .eesssssee..ee
+  ebbbsbbbbbeese
+  ebkbsbbbbbbsse
+  ellllllllleese
+  .eelllllee..ee
+  ...eeeee......`;
 
 const DRIED_FISH = `
   .t.
@@ -54,18 +56,11 @@ const DRIED_FISH = `
 function paintCatch(paint: Painter): void {
   paint.block(4, -9, 56, 11, MINT);
   for (const x of steps(11, 58, 7)) paint.rect(x, -7, 1, 7, teal[2]);
-  [TEAL, PINK, BRASS].forEach((scales, index) => {
+  [BLUE, PINK, BRASS].forEach((scales, index) => {
     const tray = paint.from(5 + index * 18, -18);
     tray.box(0, 0, 18, 12, cream[4], wood[1]);
     tray.rect(1, 1, 16, 1, sky[1]);
-    const legend = {
-      s: scales.edge,
-      b: scales.shade,
-      l: scales.base,
-      k: ink[0],
-    };
-    tray.grid(2, 1, FISH, legend);
-    tray.grid(6, 5, FISH, legend);
+    tray.grid(2, 2, FISH, { ...legendOf(scales), k: ink[0] });
     tray.block(0, 9, 18, 4, PINE);
   });
 }
@@ -88,7 +83,7 @@ export function paintFishmonger(paint: Painter, ambience: Ambience): void {
 
   const lit = (hex: string) => lampColor(ambience, hex, hex);
   const scales = material(rose[0], lit(rose[1]), lit(rose[2]), lit(rose[3]));
-  paint.grid(18, -56, SEA_BREAM, {
+  paint.grid(18, -55, SEA_BREAM, {
     ...legendOf(scales),
     w: lit(cream[4]),
     k: ink[0],

@@ -11,7 +11,7 @@ export const FOLIAGE: Record<Season, Material> = {
   spring: material('#c9708a', '#ee9fae', '#fbc4c8', '#ffe9e4'),
   summer: GREEN,
   autumn: material('#96383a', '#cc553c', '#ec8440', amber[3]),
-  winter: material('#3f6662', SNOW.shade, SNOW.base, SNOW.light),
+  winter: material('#35585c', '#5a8680', '#d8e4f5', SNOW.light),
 };
 
 /** Open ground, from the farthest hill to the nearest field. */

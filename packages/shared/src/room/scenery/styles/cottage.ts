@@ -173,7 +173,7 @@ function paintFairyLights(paint: Painter, ambience: Ambience): Pool[] {
       paint.dot(x, y, OAK.shade);
       paint.rounded(x - 1, y + 1, 3, 4, lampColor(ambience, amber[3]));
       paint.rect(x, y + 2, 1, 2, lampColor(ambience, cream[4], cream[4]));
-      return { x: x + 0.5, y: y + 3, radiusX: 11, radiusY: 11 };
+      return { x: x + 0.5, y: y + 3, radiusX: 6, radiusY: 6, strength: 2 };
     });
   });
 }
@@ -189,7 +189,10 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
   });
   const fairyLights = paintFairyLights(paint, ambience);
   paintPantry(paint);
-  return [...fairyLights, { x: 167.5, y: 82, radiusX: 10, radiusY: 9 }];
+  return [
+    ...fairyLights,
+    { x: 167.5, y: 82, radiusX: 10, radiusY: 9, strength: 2 },
+  ];
 }
 
 export const COTTAGE: Background = {

@@ -27,7 +27,8 @@ const { amber, cream, ink, rose, teal } = PALETTE;
 
 const MORTAR = '#d3a48e';
 const BRICKS = ['#bf7a66', '#bf7a66', '#c6846c', '#b6705f'] as const;
-const PARQUET = material('#a38b80', '#b79f90', '#bfa898', '#c7b1a0');
+const PARQUET = material('#ab8f7e', '#c0a590', '#c7ad98', '#ceb5a0');
+const GRAIN = '#b69b88';
 const MUSTARD = material('#96602e', '#cf9440', '#e8b554', '#f6d382');
 
 const NEON_FISH = `
@@ -105,8 +106,8 @@ function paintParquet(paint: Painter): void {
         if (runsAcross) paint.rect(x, y + slat, 31, 7, hex);
         else paint.rect(x + slat, y, 7, 31, hex);
         if (grain > 20) continue;
-        if (runsAcross) paint.rect(x + grain, y + slat + 3, 7, 1, '#ae9688');
-        else paint.rect(x + slat + 3, y + grain, 1, 7, '#ae9688');
+        if (runsAcross) paint.rect(x + grain, y + slat + 3, 7, 1, GRAIN);
+        else paint.rect(x + slat + 3, y + grain, 1, 7, GRAIN);
       }
     }
   }
@@ -159,7 +160,7 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
       w: lampColor(ambience, cream[4], cream[4]),
       f: lampColor(ambience, amber[2], cream[4]),
     });
-    return { x, y: y + 6, radiusX: 36, radiusY: 36 };
+    return { x, y: y + 6, radiusX: 19, radiusY: 19, top: -39 };
   });
 }
 

@@ -7,7 +7,7 @@ import type { Ambience } from '../../ambience';
 import { FLOOR_TOP } from '../../geometry';
 import type { Pool } from '../lightMap';
 import { BRASS, lampColor, material, PINE, TEAL } from '../materials';
-import { skyOf } from '../outdoors/sky';
+import { paintCloud, paintStar, skyOf } from '../outdoors/sky';
 import { paintSeaView } from '../outdoors/views';
 import { cycle, droop, scatter, steps, type Painter } from '../painter';
 import { glowing } from '../tones';
@@ -127,15 +127,19 @@ function paintWall(paint: Painter): void {
 }
 
 function paintPorthole(paint: Painter, ambience: Ambience): void {
-  const { bands, cloud } = skyOf(ambience);
+  const { bands } = skyOf(ambience);
   paint.ellipse(-12, -12, 27, 27, WHITEWASH.shade);
   paint.ellipse(-13, -13, 26, 26, BRASS.edge);
   paint.ellipse(-12, -12, 24, 24, BRASS.shade);
   paint.ellipse(-12, -12, 23, 23, BRASS.base);
   paint.ellipse(-9, -9, 18, 18, BRASS.edge);
   paint.ellipse(-8, -8, 16, 16, glowing(bands[0]));
-  paint.rounded(-5, 1, 11, 3, glowing(cloud));
-  paint.rounded(-3, -2, 6, 5, glowing(cloud), 2);
+  if (ambience.light === 'night') {
+    paintStar(paint, -2, -2, glowing(amber[4]));
+    paint.dot(3, 3, glowing(amber[4]));
+  } else {
+    paintCloud(paint, -7, 3, 14, ambience);
+  }
   for (const x of [-8, 7]) {
     for (const y of [-8, 7]) paint.dot(x, y, BRASS.edge);
   }
@@ -214,7 +218,7 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
       y: lampColor(ambience, SHIPLAP.base),
       w: lampColor(ambience, cream[4], cream[4]),
     });
-    return { x, y: -8, radiusX: 38, radiusY: 36 };
+    return { x, y: -8, radiusX: 25, radiusY: 24, strength: 2 };
   });
 }
 

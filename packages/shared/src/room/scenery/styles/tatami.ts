@@ -107,7 +107,7 @@ function paintMat(paint: Painter, x: number, y: number): void {
   const [rush, weave] = cycle(
     [
       [straw[3], straw[2]],
-      ['#dcc68a', '#d0b97e'],
+      ['#e0c98c', '#d5bc80'],
     ],
     Math.floor(x / MAT.width) + (y - FLOOR_TOP) / MAT.height
   );
@@ -139,10 +139,18 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
   paint.grid(72, 16, WIND_CHIME, glass);
   return paint.across(48, 24).map(x => {
     const paper = cycle(['red', 'white'] as const, x / 48);
-    const y = paper === 'red' ? -23 : -20;
+    const y = -22;
     paint.rect(x, -28, 1, 8, wood[0]);
     paintLantern(paint, x, y, paper, ambience);
-    return { x, y: y + 8, radiusX: 32, radiusY: 32 };
+    return {
+      x,
+      y: y + 8,
+      radiusX: 19,
+      radiusY: 19,
+      strength: 2,
+      top: -28,
+      bottom: -2,
+    };
   });
 }
 
