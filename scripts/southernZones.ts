@@ -5,6 +5,13 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const OUTPUT = 'packages/shared/src/room/southernZones.ts';
+// Old names of northern places that IANA links to a southern place's clock.
+const NORTHERN_ALIASES = [
+  'Africa/Asmera',
+  'Pacific/Ponape',
+  'Pacific/Truk',
+  'Pacific/Yap',
+];
 const folder = process.argv[2] ?? '/usr/share/zoneinfo';
 
 function readRows(file: string): string[][] {
@@ -26,7 +33,9 @@ for (const [kind, zone = '', alias = ''] of rules) {
   }
 }
 const southern = [...isSouthernByZone.keys()]
-  .filter(zone => isSouthernByZone.get(zone))
+  .filter(
+    zone => isSouthernByZone.get(zone) && !NORTHERN_ALIASES.includes(zone)
+  )
   .sort();
 
 writeFileSync(

@@ -1,0 +1,138 @@
+// The floor that cats can walk on, and routes across it round the furniture.
+
+import createGraph from 'ngraph.graph';
+import { aStar, type PathFinder } from 'ngraph.path';
+import type { Point } from '../../pixels/image';
+import { furnitureKind } from '../furniture/catalog';
+import type { PlacedItem } from '../furniture/types';
+import { footprint } from '../layout';
+import { cellAt, CELLS, cellsWithin, cellUnder, type Cell } from './cells';
+import { cheapest } from './cheapest';
+import { distance } from './motion';
+
+/** Pixels kept between a walking cat's middle and the side of an item. */
+const CLEARANCE = 6;
+
+function neighbours({ column, row }: Cell): (Cell | undefined)[] {
+  return [
+    cellAt(column + 1, row),
+    cellAt(column, row + 1),
+    cellAt(column - 1, row),
+    cellAt(column, row - 1),
+  ];
+}
+
+/** Cats keep to the largest stretch of floor, so none is ever walled in. */
+function largestOpenArea(items: readonly PlacedItem[]): Cell[] {
+  const unvisited = new Set(CELLS);
+  items
+    .filter(item => furnitureKind(item.catalogId).layer === 'floor')
+    .flatMap(item => cellsWithin(footprint(item)))
+    .forEach(cell => unvisited.delete(cell));
+
+  let largest: Cell[] = [];
+  for (const start of CELLS) {
+    if (!unvisited.delete(start)) continue;
+    const area = [start];
+    for (const cell of area) {
+      for (const next of neighbours(cell)) {
+        if (next && unvisited.delete(next)) area.push(next);
+      }
+    }
+    if (area.length > largest.length) largest = area;
+  }
+  return largest;
+}
+
+function withoutStraightRuns(points: readonly Point[]): Point[] {
+  return points.filter((_, index) => {
+    const before = points[index - 1];
+    const after = points[index + 1];
+    return !before || !after || (before.x !== after.x && before.y !== after.y);
+  });
+}
+
+export class Floor {
+  readonly cells: readonly Cell[];
+  private readonly isOpenByIndex = CELLS.map(() => false);
+  private readonly knownTurns = new Map<number, Point[]>();
+  private finder: PathFinder<Cell> | undefined;
+
+  constructor(items: readonly PlacedItem[]) {
+    this.cells = largestOpenArea(items);
+    for (const cell of this.cells) this.isOpenByIndex[cell.index] = true;
+  }
+
+  has(cell: Cell | undefined): boolean {
+    return cell !== undefined && this.isOpenByIndex[cell.index] === true;
+  }
+
+  isOpenAt(x: number, y: number): boolean {
+    return this.has(cellUnder(x, y));
+  }
+
+  nearestCell(point: Point): Cell {
+    const under = cellUnder(point.x, point.y);
+    const cell = this.has(under)
+      ? under
+      : cheapest(this.cells, each => distance(each.point, point));
+    if (!cell) throw new Error('The furniture leaves no floor to stand on');
+    return cell;
+  }
+
+  isClearBetween(from: Point, to: Point): boolean {
+    const samples = Math.ceil(distance(from, to) / CLEARANCE) || 1;
+    for (let sample = 0; sample <= samples; sample++) {
+      const x = from.x + ((to.x - from.x) * sample) / samples;
+      const y = from.y + ((to.y - from.y) * sample) / samples;
+      if (!this.isOpenAt(x - CLEARANCE, y) || !this.isOpenAt(x + CLEARANCE, y))
+        return false;
+    }
+    return true;
+  }
+
+  /** The end of each straight leg of the way, with `to` last. */
+  route(from: Point, to: Point): Point[] {
+    if (this.isClearBetween(from, to)) return [to];
+    const turns = this.turnsBetween(
+      this.nearestCell(from),
+      this.nearestCell(to)
+    );
+    const legs: Point[] = [];
+    turns.forEach((turn, index) => {
+      const canCutCorner = this.isClearBetween(
+        legs.at(-1) ?? from,
+        turns[index + 1] ?? to
+      );
+      if (!canCutCorner) legs.push(turn);
+    });
+    return [...legs, to];
+  }
+
+  private turnsBetween(from: Cell, to: Cell): Point[] {
+    const key = from.index * CELLS.length + to.index;
+    const known = this.knownTurns.get(key);
+    if (known) return known;
+    this.finder ??= this.createFinder();
+    // The finder lists a path from its end to its start.
+    const path = this.finder.find(to.index, from.index);
+    const turns = withoutStraightRuns(path.map(node => node.data.point));
+    this.knownTurns.set(key, turns);
+    return turns;
+  }
+
+  private createFinder(): PathFinder<Cell> {
+    const graph = createGraph<Cell>();
+    for (const cell of this.cells) graph.addNode(cell.index, cell);
+    for (const cell of this.cells) {
+      for (const next of neighbours(cell)) {
+        if (next && next.index > cell.index && this.has(next))
+          graph.addLink(cell.index, next.index);
+      }
+    }
+    return aStar(graph, {
+      heuristic: ({ data: a }, { data: b }) =>
+        Math.abs(a.column - b.column) + Math.abs(a.row - b.row),
+    });
+  }
+}

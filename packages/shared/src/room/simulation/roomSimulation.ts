@@ -1,0 +1,158 @@
+// The living room as a screen drives it. It owns no clock and no timer: every
+// call is told the time, and the same calls and seed give the same room.
+
+import type { Point } from '../../pixels/image';
+import { createRandom } from '../../random/random';
+import { SECOND } from '../../time/localTime';
+import { startActivity } from './activity';
+import {
+  fillBowls,
+  fullServings,
+  greet,
+  moveToy,
+  pet,
+  putBack,
+  type PetReaction,
+} from './care';
+import { conditionsAt } from './conditions';
+import { setContents } from './contents';
+import { tidyForgottenObjects } from './objects';
+import { Seating } from './seating';
+import type { Cat, Room } from './state';
+import {
+  dismissCat,
+  nextChangeAt,
+  playUntil,
+  releaseLonePartners,
+  setClock,
+} from './timeline';
+import type { RoomContents, RoomSetup, RoomView } from './types';
+import { viewOf } from './view';
+
+/** A call this late means that nobody was watching. */
+const LONGEST_CATCH_UP = 20 * SECOND;
+/** Low enough that the user soon has bowls to fill. */
+const FOOD_LEFT_ON_OPENING = 1 / 3;
+
+export class RoomSimulation {
+  private readonly room: Room;
+  private contents: RoomContents;
+  private lastView: RoomView | undefined;
+
+  constructor({ seed, at, timeZone, onActivity, ...contents }: RoomSetup) {
+    this.contents = contents;
+    this.room = {
+      now: at,
+      timeZone,
+      random: createRandom(seed),
+      onActivity,
+      conditions: conditionsAt(at, timeZone),
+      items: contents.items,
+      seating: new Seating(contents.items),
+      cats: [],
+      objects: [],
+      servings: Math.round(
+        fullServings(contents.cats.length) * FOOD_LEFT_ON_OPENING
+      ),
+      toy: null,
+    };
+    setContents(this.room, contents);
+  }
+
+  /** The same object until something in it changes. */
+  view(): RoomView {
+    this.lastView = viewOf(this.room, this.lastView);
+    return this.lastView;
+  }
+
+  /** Nothing changes by itself before this instant. */
+  nextChangeAt(): number {
+    return nextChangeAt(this.room);
+  }
+
+  /** Brings the room up to `at`, skipping any long gap or change of clock. */
+  advance(at: number): void {
+    const { now } = this.room;
+    if (at > this.nextChangeAt() + LONGEST_CATCH_UP || at < now - SECOND)
+      this.skipTo(at);
+    else this.playUntil(Math.max(at, now));
+  }
+
+  /** Lives through every moment up to `at`, however far off it is. */
+  playUntil(at: number): void {
+    playUntil(this.room, at);
+  }
+
+  /** Ends every activity, and finds the cats in the middle of others at `at`. */
+  skipTo(at: number): void {
+    const { room } = this;
+    for (const cat of room.cats) dismissCat(room, cat);
+    if (at < room.now) room.objects = [];
+    for (const object of room.objects) object.claim = undefined;
+    room.toy = null;
+    setClock(room, at);
+    tidyForgottenObjects(room);
+    setContents(room, this.contents);
+  }
+
+  update(contents: RoomContents, at: number): void {
+    this.contents = contents;
+    this.apply(at, room => setContents(room, contents));
+  }
+
+  /** Undefined if the cat is not in the room. */
+  pet(catId: string, at: number): PetReaction | undefined {
+    return this.applyToCat(catId, at, pet);
+  }
+
+  /** False if the item has no free seat that the cat can reach and would use. */
+  sendTo(catId: string, itemId: string, at: number): boolean {
+    return (
+      this.applyToCat(catId, at, (room, cat) =>
+        startActivity(room, cat, 'visitItem', { itemId })
+      ) ?? false
+    );
+  }
+
+  fillBowls(at: number): void {
+    this.apply(at, fillBowls);
+  }
+
+  greet(at: number): void {
+    this.apply(at, greet);
+  }
+
+  /** Cheap enough for every move of a drag. */
+  moveToy(point: Point, at: number): void {
+    this.apply(at, room => moveToy(room, point));
+  }
+
+  /** The chasers finish their pounce and go back to their day. */
+  releaseToy(at: number): void {
+    this.advance(at);
+    this.room.toy = null;
+  }
+
+  /** False unless the object with this `id` has fallen. */
+  putBack(id: string, at: number): boolean {
+    return this.apply(at, room => putBack(room, id));
+  }
+
+  private apply<T>(at: number, action: (room: Room) => T): T {
+    this.advance(at);
+    const result = action(this.room);
+    releaseLonePartners(this.room);
+    return result;
+  }
+
+  private applyToCat<T>(
+    catId: string,
+    at: number,
+    action: (room: Room, cat: Cat) => T
+  ): T | undefined {
+    return this.apply(at, room => {
+      const cat = room.cats.find(each => each.id === catId);
+      return cat && action(room, cat);
+    });
+  }
+}

@@ -1,0 +1,118 @@
+// Who holds which seat in one layout, and how crowded each cell of floor is.
+
+import type { PlacedItem } from '../furniture/types';
+import { cellAt, CELLS, cellUnder, type Cell } from './cells';
+import { Floor } from './floor';
+import { floorSeat, reachableSeats, slotKey, type Seat } from './seats';
+
+/** How much a cat covers a cell, by where that cell lies from its own. */
+export const OVERLAP = { same: 8, beside: 4, inLine: 3, corner: 2 } as const;
+
+// Costs are in pixels: how much further a cat would walk to avoid the cell.
+const COST_PER_OVERLAP = 20;
+const COST_IN_THE_WAY = 70;
+const COST_BEHIND_FURNITURE = 45;
+
+function overlap(a: Cell, b: Cell): number {
+  const across = Math.abs(a.column - b.column);
+  const down = Math.abs(a.row - b.row);
+  if (across > 1 || down > 1) return 0;
+  if (down === 0) return across === 0 ? OVERLAP.same : OVERLAP.beside;
+  return across === 0 ? OVERLAP.inLine : OVERLAP.corner;
+}
+
+function cellOf(seat: Seat | undefined): Cell | undefined {
+  return seat && cellUnder(seat.point.x, seat.point.y);
+}
+
+export class Seating {
+  readonly floor: Floor;
+  /** On the sill and on, inside or beside furniture. */
+  readonly seats: readonly Seat[];
+  private readonly holderByKey = new Map<string, string>();
+  private readonly seatByCat = new Map<string, Seat>();
+  private readonly crowding = CELLS.map(() => 0);
+  /** Where cats stand to use a bowl, a post or a toy. */
+  private readonly servingCells: ReadonlySet<Cell | undefined>;
+  private readonly layoutCosts: readonly number[];
+
+  constructor(items: readonly PlacedItem[]) {
+    this.floor = new Floor(items);
+    this.seats = reachableSeats(items, this.floor);
+    this.servingCells = new Set(
+      this.seats.filter(seat => seat.place === 'floor').map(cellOf)
+    );
+    this.layoutCosts = CELLS.map(cell => this.layoutCost(cell));
+  }
+
+  seatOf(catId: string): Seat | undefined {
+    return this.seatByCat.get(catId);
+  }
+
+  isFree(key: string | null, catId: string): boolean {
+    return key === null || (this.holderByKey.get(key) ?? catId) === catId;
+  }
+
+  /** A cat holds one seat: the one where its plan ends. */
+  claim(catId: string, seat: Seat): void {
+    this.release(catId);
+    this.seatByCat.set(catId, seat);
+    if (seat.key !== null) this.holderByKey.set(seat.key, catId);
+    this.addCrowding(seat, 1);
+  }
+
+  release(catId: string): void {
+    const seat = this.seatByCat.get(catId);
+    if (!seat) return;
+    this.seatByCat.delete(catId);
+    if (seat.key !== null) this.holderByKey.delete(seat.key);
+    this.addCrowding(seat, -1);
+  }
+
+  /** Tells how much the other cats cover a cell, as a sum of `OVERLAP`s. */
+  crowdingFor(catId: string): (cell: Cell) => number {
+    const own = cellOf(this.seatOf(catId));
+    return cell =>
+      (this.crowding[cell.index] ?? 0) - (own ? overlap(own, cell) : 0);
+  }
+
+  restingCost(cell: Cell, crowding: number): number {
+    return crowding * COST_PER_OVERLAP + (this.layoutCosts[cell.index] ?? 0);
+  }
+
+  /** A free slot of the cell, or standing room when it has none left. */
+  seatIn(cell: Cell, catId: string): Seat {
+    const firstSlot = this.servingCells.has(cell) ? 1 : 0;
+    const slot = cell.slots.findIndex(
+      (_, each) => each >= firstSlot && this.isFree(slotKey(cell, each), catId)
+    );
+    const point = cell.slots[slot];
+    return point
+      ? floorSeat(point, slotKey(cell, slot))
+      : floorSeat(cell.point);
+  }
+
+  private layoutCost(cell: Cell): number {
+    const rowsToFurniture = [1, 2].find(rows => {
+      const inFront = cellAt(cell.column, cell.row + rows);
+      return inFront && !this.floor.has(inFront);
+    });
+    return (
+      (rowsToFurniture ? COST_BEHIND_FURNITURE / rowsToFurniture ** 2 : 0) +
+      (this.servingCells.has(cell) ? COST_IN_THE_WAY : 0)
+    );
+  }
+
+  private addCrowding(seat: Seat, sign: 1 | -1): void {
+    const centre = cellOf(seat);
+    if (!centre) return;
+    for (let down = -1; down <= 1; down++) {
+      for (let across = -1; across <= 1; across++) {
+        const cell = cellAt(centre.column + across, centre.row + down);
+        if (!cell) continue;
+        this.crowding[cell.index] =
+          (this.crowding[cell.index] ?? 0) + sign * overlap(centre, cell);
+      }
+    }
+  }
+}
