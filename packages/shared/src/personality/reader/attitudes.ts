@@ -1,5 +1,5 @@
 // Finds what each word of liking or disliking is about: the nearest object
-// on its side, and the rest of the list that this object belongs to.
+// on its side, or else the thing that was just spoken of.
 
 import type { Attitude } from '../vocabulary/entries';
 import {
@@ -12,6 +12,7 @@ import {
   type Direction,
 } from './clauses';
 import type { Cue } from './cues';
+import { listFrom, listUnderHeading } from './lists';
 
 export interface Verdict {
   /** Where the object and the attitude stand among the cues. */
@@ -19,6 +20,15 @@ export interface Verdict {
   source: number;
   attitude: Attitude;
   favourable: boolean;
+}
+
+/** One attitude in search of its objects. */
+interface Search extends Omit<Verdict, 'object'> {
+  cues: readonly Cue[];
+  cue: Cue;
+  direction: Direction;
+  /** The latest verdict on each object so far. */
+  taken: ReadonlyMap<number, Verdict>;
 }
 
 const UNFAVOURABLE = new Set<Attitude>(['dislike', 'fear', 'hostile']);
@@ -30,92 +40,123 @@ const REACH_INTO_EARLIER_CLAUSE = 14;
 const ADJACENT = 1.5;
 const MAX_CUES_APART = 12;
 
+export const isMereUse = ({
+  attitude,
+  favourable,
+}: Pick<Verdict, 'attitude' | 'favourable'>) =>
+  attitude === 'use' && favourable;
+
 export function findVerdicts(cues: readonly Cue[]): Verdict[] {
   const verdicts: Verdict[] = [];
-  const judged = new Set<number>();
+  const taken = new Map<number, Verdict>();
+  const add = (verdict: Verdict) => {
+    verdicts.push(verdict);
+    taken.set(verdict.object, verdict);
+  };
   cues.forEach((cue, source) => {
     if (isObject(cue) && cue.negated) {
       // "No boxes or beds" denies the whole list.
-      const list = cue.latin ? listFrom(cues, source, 1) : [source];
-      for (const object of list) {
-        verdicts.push({ object, source, attitude: 'use', favourable: false });
+      for (const object of cue.latin ? listFrom(cues, source, 1) : [source]) {
+        add({ object, source, attitude: 'use', favourable: false });
       }
     }
     if (cue.meaning.kind !== 'attitude') return;
     const { attitude, side } = cue.meaning;
     const favourable = UNFAVOURABLE.has(attitude) === cue.negated;
-    for (const object of objectsOf(cues, source, directionOf(side), judged)) {
-      if (cues[object]?.negated) continue;
-      verdicts.push({ object, source, attitude, favourable });
-      if (!isPlainVerb(cue)) judged.add(object);
+    const stance = { source, attitude, favourable };
+    const direction = directionOf(side);
+    for (const object of objectsOf({
+      ...stance,
+      cues,
+      cue,
+      direction,
+      taken,
+    })) {
+      if (!cues[object]?.negated) add({ ...stance, object });
     }
   });
   return verdicts;
 }
 
-function objectsOf(
-  cues: readonly Cue[],
-  source: number,
-  direction: Direction,
-  judged: ReadonlySet<number>
-): number[] {
-  const cue = cues[source];
-  if (!cue) return [];
+function objectsOf(search: Search): number[] {
+  const { cues, cue, source, direction } = search;
   const next = cues[source + 1];
   if (next?.meaning.kind === 'colon' && next.distance <= 4) {
     return listUnderHeading(cues, source + 2);
   }
-  const usual = nearestObject(cues, source, direction);
+  if (followsItsTopic(search)) return listFrom(cues, source - 1, -1);
+
+  const usual = nearestObject(search, direction);
   if (usual !== undefined) {
-    return listFrom(cues, usual, direction).filter(at => !judged.has(at));
+    return listFrom(cues, usual, direction).filter(at => !isJudged(search, at));
   }
-  if (isPlainVerb(cue)) return [];
+  if (isMereUse(search)) return [];
 
   // An unknown word stands where the object belongs: "hates Mondays".
   const unknown = direction > 0 ? (next?.distance ?? 0) : cue.distance;
-  if (unknown > ADJACENT && !isSocial(cue)) return [];
+  if (unknown > ADJACENT && !isSocial(search)) return [];
 
   const opposite = direction > 0 ? -1 : 1;
-  const other = nearestObject(cues, source, opposite);
+  const other = nearestObject(search, opposite);
   if (other !== undefined && (opposite < 0 || !cue.negated)) {
-    return judged.has(other) ? [] : listFrom(cues, other, opposite);
+    return isFree(search, other) ? listFrom(cues, other, opposite) : [];
   }
-  const earlier = objectOfEarlierClause(cues, source, judged);
+  const earlier = objectOfEarlierClause(search);
   return earlier === undefined ? [] : listFrom(cues, earlier, -1);
 }
 
-const isSocial = ({ meaning }: Cue) =>
-  meaning.kind === 'attitude' &&
-  (meaning.attitude === 'friendly' || meaning.attitude === 'hostile');
+function isJudged({ taken }: Search, at: number): boolean {
+  const verdict = taken.get(at);
+  return verdict !== undefined && !isMereUse(verdict);
+}
+
+/** In "lies on the sofa and won't play", the sofa has a verb already. */
+function isFree(search: Search, at: number): boolean {
+  if (search.attitude !== 'use') return !isJudged(search, at);
+  const object = search.cues[at];
+  return !search.taken.has(at) && object !== undefined && !isAct(object);
+}
+
+/** Chinese may put the object first: 貓窩不睡睡紙箱. */
+function followsItsTopic(search: Search): boolean {
+  const { cues, cue, source, direction, favourable, taken } = search;
+  if (cue.latin || favourable || direction < 0 || cue.distance > 1)
+    return false;
+  const topic = cues[source - 1];
+  const next = cues[source + 1];
+  if (topic?.meaning.kind !== 'interest' || isAct(topic)) return false;
+  if (taken.has(source - 1) || !next) return false;
+  return next.distance > 0 || (search.attitude === 'use' && !isObject(next));
+}
+
+const isSocial = ({ attitude }: Search) =>
+  attitude === 'friendly' || attitude === 'hostile';
 
 const isCompany = ({ meaning }: Cue) =>
   meaning.kind === 'otherCat' ||
   (meaning.kind === 'topic' && COMPANY.has(meaning.topic));
 
 function nearestObject(
-  cues: readonly Cue[],
-  source: number,
+  search: Search,
   direction: Direction
 ): number | undefined {
-  const origin = cues[source];
-  if (!origin) return undefined;
+  const { cues, source } = search;
   let distance = 0;
   for (let step = 1; step <= MAX_CUES_APART; step++) {
     const at = source + step * direction;
     const cue = cues[at];
     distance += cues[direction > 0 ? at : at + 1]?.distance ?? 0;
     if (!cue || distance > REACH || endsClause(cue)) break;
-    const { kind } = cue.meaning;
-    if (isSocial(origin)) {
-      if (isCompany(cue)) return at;
-    } else if (isObject(cue)) return at;
-    if (kind === 'trait') {
-      const usualSide =
-        origin.meaning.kind === 'attitude' &&
-        directionOf(origin.meaning.side) === direction;
-      return usualSide && step === 1 && distance <= 1 ? at : undefined;
+    if (isSocial(search) ? isCompany(cue) : isObject(cue)) return at;
+    if (cue.meaning.kind === 'trait') {
+      // "Hates to cuddle" turns the trait round.
+      const applies =
+        direction === search.direction &&
+        search.attitude !== 'use' &&
+        !isSocial(search);
+      return applies && step === 1 && distance <= 1 ? at : undefined;
     }
-    if (kind !== 'attitude') continue;
+    if (cue.meaning.kind !== 'attitude') continue;
     // "Hates to sit in boxes" reaches past its verb, but not past a new one.
     const before = cues[at - direction];
     if (!isPlainVerb(cue) || (before && isJoiner(before))) break;
@@ -124,84 +165,20 @@ function nearestObject(
 }
 
 /** "We bought her a bed, but she never uses it." */
-function objectOfEarlierClause(
-  cues: readonly Cue[],
-  source: number,
-  judged: ReadonlySet<number>
-): number | undefined {
-  const origin = cues[source];
+function objectOfEarlierClause(search: Search): number | undefined {
+  const { cues, source } = search;
   let distance = 0;
-  let changed = false;
+  let revised = false;
   for (let at = source - 1; source - at <= MAX_CUES_APART; at--) {
     const cue = cues[at];
     distance += cues[at + 1]?.distance ?? 0;
-    if (!cue || !origin || distance > REACH_INTO_EARLIER_CLAUSE) break;
+    if (!cue || distance > REACH_INTO_EARLIER_CLAUSE) break;
     const { kind } = cue.meaning;
-    if (kind === 'trait') break;
-    changed ||= kind === 'now' || kind === 'contrast';
+    if (kind === 'trait' || (kind === 'stop' && isSocial(search))) break;
+    revised ||= kind === 'now' || kind === 'thisCat';
     if (!isObject(cue)) continue;
-    if (isSocial(origin) && !isCompany(cue)) break;
-    return changed || !judged.has(at) ? at : undefined;
+    if (isSocial(search) && !isCompany(cue)) break;
+    return revised || isFree(search, at) ? at : undefined;
   }
   return undefined;
-}
-
-function listUnderHeading(cues: readonly Cue[], from: number): number[] {
-  const list: number[] = [];
-  for (let at = from, cue; (cue = cues[at]); at++) {
-    const { kind } = cue.meaning;
-    if (kind === 'contrast' || kind === 'colon') break;
-    if (kind === 'stop' && at > from) break;
-    if (kind === 'attitude' && !isPlainVerb(cue)) break;
-    if (isObject(cue)) list.push(at);
-  }
-  return list;
-}
-
-function listFrom(
-  cues: readonly Cue[],
-  first: number,
-  direction: Direction
-): number[] {
-  const list = [first];
-  if (cues[first]?.meaning.kind === 'trait') return list;
-  let link: Cue | undefined;
-  for (let step = 1; step <= 2 * MAX_CUES_APART; step++) {
-    const at = first + step * direction;
-    const cue = cues[at];
-    if (!cue) break;
-    const distance = cues[direction > 0 ? at : at + 1]?.distance ?? 0;
-    const afterOr = link?.meaning.kind === 'or';
-    if (distance > (afterOr || isJoiner(cue) ? 4 : ADJACENT)) break;
-    if (isJoiner(cue) || cue.meaning.kind === 'pause') link = cue;
-    else if (afterOr && isPlainVerb(cue)) continue;
-    else if (isObject(cue) && continuesList(cues, at, direction, link)) {
-      list.push(at);
-      link = undefined;
-    } else break;
-  }
-  return list;
-}
-
-function continuesList(
-  cues: readonly Cue[],
-  at: number,
-  direction: Direction,
-  link: Cue | undefined
-): boolean {
-  const cue = cues[at];
-  const beyond = cues[at + direction];
-  if (!cue) return false;
-  if (link?.meaning.kind === 'or') return true;
-  const hasOwnAttitude =
-    beyond?.meaning.kind === 'attitude' &&
-    directionOf(beyond.meaning.side) !== direction;
-  if (hasOwnAttitude) return false;
-  if (link?.meaning.kind !== 'pause') {
-    return !isAct(cue) || (!cue.conjugated && (direction > 0 || !!link));
-  }
-  // After a comma, only a noun that stands alone is still part of the list.
-  const alone = !beyond || endsClause(beyond) || isJoiner(beyond);
-  const around = cue.distance + (cues[at + 1]?.distance ?? 0);
-  return alone && !isAct(cue) && around <= 0.5;
 }

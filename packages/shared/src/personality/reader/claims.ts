@@ -3,7 +3,7 @@
 
 import type { Interest, Trait } from '../types';
 import type { Topic } from '../vocabulary/entries';
-import type { Verdict } from './attitudes';
+import { isMereUse, type Verdict } from './attitudes';
 import type { Cue } from './cues';
 import type { Standing } from './standing';
 
@@ -27,8 +27,15 @@ const TRAIT_OF_TOPIC: Record<Topic, Trait> = {
   food: 'appetite',
   exercise: 'energy',
   talking: 'voice',
-  commotion: 'boldness',
 };
+
+/** "Doesn't bite people" says nothing of affection. */
+const NEEDS_FEELING = new Set<Topic>([
+  'people',
+  'strangers',
+  'food',
+  'solitude',
+]);
 
 export function findClaims(
   cues: readonly Cue[],
@@ -63,9 +70,6 @@ export function findClaims(
   });
   return claims;
 }
-
-const isMereUse = ({ attitude, favourable }: Verdict) =>
-  attitude === 'use' && favourable;
 
 function claimOfMention(
   { meaning, negated }: Cue,
@@ -113,9 +117,7 @@ function claimOfTopic(
   { attitude, favourable }: Verdict
 ): Claim | undefined {
   const fears = attitude === 'fear';
-  if (topic === 'commotion' && !fears) return undefined;
-  const isDeed = topic === 'talking' || topic === 'closeness';
-  if (attitude === 'use' && !isDeed) return undefined;
+  if (attitude === 'use' && NEEDS_FEELING.has(topic)) return undefined;
   return {
     about: topic === 'people' && fears ? 'boldness' : TRAIT_OF_TOPIC[topic],
     positive: favourable !== (topic === 'solitude'),

@@ -115,6 +115,7 @@ function preferOpenings(
 function isSkippable({ meaning, end }: Match, known: readonly Match[] = []) {
   const fits =
     meaning.kind === 'filler' ||
+    meaning.kind === 'colon' ||
     (meaning.kind === 'negation' && meaning.side === 'ahead');
   return fits && !known.some(each => each.end === end);
 }

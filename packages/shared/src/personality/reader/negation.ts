@@ -12,8 +12,10 @@ export function applyNegations(cues: readonly Cue[]): Cue[] {
     if (cue.meaning.kind !== 'negation' || cue.negated) return;
     const { side } = cue.meaning;
     const reach = cue.latin ? REACH.latin : REACH[side];
-    for (const denied of deniedFrom(result, at, directionOf(side), reach)) {
-      denied.negated = !denied.negated;
+    const denied = deniedFrom(result, at, directionOf(side), reach);
+    for (const each of denied) each.negated = !each.negated;
+    if (denied.length === 0 && isBareDenial(result, at)) {
+      cue.meaning = { kind: 'noLonger' };
     }
   });
   return result.filter((cue, at) => {
@@ -22,6 +24,14 @@ export function applyNegations(cues: readonly Cue[]): Cue[] {
     if (next) next.distance += cue.distance;
     return false;
   });
+}
+
+/** "Her brother loves water, but she doesn't." */
+function isBareDenial(cues: readonly Cue[], at: number): boolean {
+  const before = cues[at - 1]?.meaning.kind;
+  const next = cues[at + 1];
+  const closes = next !== undefined && endsClause(next) && next.distance === 0;
+  return closes && (before === 'thisCat' || before === 'now');
 }
 
 function deniedFrom(

@@ -36,6 +36,7 @@ export function findStandings(
       }
     }
     if (kind === 'seeming') seeming = true;
+    if (kind === 'seemed') standings.fill('void', clauseStart);
     if (kind === 'someoneElse') aboutOther = true;
     if (kind === 'otherCat' && !objects.has(at)) aboutOther = true;
     if (kind === 'thisCat') aboutOther = false;
@@ -48,7 +49,8 @@ export function findStandings(
       seeming = false;
       clauseStart = at + 1;
     }
-    standings.push(aboutOther || seeming ? 'void' : tense);
+    const isName = kinds[at - 1] === 'name' && cue.distance <= 1;
+    standings.push(aboutOther || seeming || isName ? 'void' : tense);
   });
   return standings;
 }

@@ -5,6 +5,7 @@ import { sify } from 'chinese-conv';
 import { stem } from 'porter2';
 import { RESPELLED, UNSTEMMED } from '../vocabulary/en/wordForms';
 import { once } from './once';
+import { respell } from './spelling';
 
 export interface Token {
   /** The folded form, which patterns are compared with. */
@@ -30,7 +31,10 @@ export const isHan = (key: string) => key >= '\u3400' && key <= '\u9fff';
 
 /** The key of one lower-case Latin word, or of one other character. */
 export function keyOf(written: string): string {
-  if (isLatin(written)) return wordForms().get(written) ?? stem(written);
+  if (isLatin(written)) {
+    const word = wordForms().has(written) ? written : respell(written);
+    return wordForms().get(word) ?? stem(word);
+  }
   if (isHan(written)) return sify(written);
   const kana =
     written >= 'ァ' && written <= 'ヶ'
@@ -48,7 +52,8 @@ export function tokenize(text: string): Token[] {
     .toLowerCase()
     .replace(/\ufe0f|\u200d|\r/g, '')
     .replace(/[^\S\n]+/g, ' ')
-    .replace(/['’](?:s|ll|d|ve|re|m)\b/g, '')
+    .replace(/\bi['’]?m\b/g, 'i am')
+    .replace(/['’](?:s|ll|d|ve|re)\b/g, '')
     .replace(/['’]/g, '')
     .replace(/([ap])\.m\b\.?/g, '$1m')
     .replace(/(\d)[:.][0-5]\d/g, '$1')

@@ -12,8 +12,7 @@ export type Topic =
   | 'solitude'
   | 'food'
   | 'exercise'
-  | 'talking'
-  | 'commotion';
+  | 'talking';
 
 /** Where a word looks first for what it applies to. */
 export type Side = 'ahead' | 'behind';
@@ -35,7 +34,9 @@ export type Marker =
   | 'now'
   | 'noLonger'
   | 'late'
+  | 'name'
   | 'seeming'
+  | 'seemed'
   | 'thisCat'
   | 'otherCat'
   | 'someoneElse'

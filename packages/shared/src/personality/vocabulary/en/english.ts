@@ -1,52 +1,22 @@
-// The English word lists.
+// The English word lists, American and British. Words are compared by stem.
 
-import {
-  attitude,
-  high,
-  low,
-  negation,
-  thing,
-  time,
-  type Entry,
-} from '../entries';
+import type { Entry } from '../entries';
+import { ACTIVITIES } from './activities';
+import { ATTITUDES } from './attitudes';
+import { COMPANY } from './company';
+import { GRAMMAR } from './grammar';
+import { PLACES } from './places';
+import { TEMPERAMENT } from './temperament';
+import { TIMES } from './times';
+import { UNRELATED } from './unrelated';
 
 export const ENGLISH: Entry[] = [
-  thing('box', 'box'),
-  thing('tree', 'cat tree'),
-  thing('bed', 'bed'),
-  thing('window', 'window'),
-  thing('sun', 'sun'),
-  thing('heater', 'heater'),
-  thing('sofa', 'sofa'),
-  thing('toy', 'toy'),
-  thing('scratcher', 'scratching post, scratcher'),
-  thing('water', 'water'),
-  thing('plant', 'plant'),
-  thing('pushing', '(push|knock) ~ off'),
-  thing('wrestling', 'wrestle'),
-  thing('zoomies', 'zoomies'),
-  thing('grooming', 'groom'),
-  thing('kneading', 'knead'),
-  thing('petting', 'pet'),
-  high('energy', 'energetic'),
-  low('energy', 'lazy'),
-  high('affection', 'affectionate'),
-  low('affection', 'aloof'),
-  high('boldness', 'brave'),
-  low('boldness', 'shy'),
-  high('mischief', 'naughty'),
-  low('mischief', 'well behaved'),
-  high('appetite', 'greedy'),
-  low('appetite', 'picky'),
-  high('voice', 'talkative'),
-  low('voice', 'quiet'),
-  high('catSociability', 'loves other cats'),
-  low('catSociability', 'hates other cats'),
-  time(['morning'], 'morning'),
-  time(['day'], 'afternoon'),
-  time(['evening'], 'evening'),
-  time(['night'], 'night'),
-  attitude('like', 'ahead', 'love, like'),
-  attitude('dislike', 'ahead', 'hate, dislike'),
-  negation('ahead', 'not, never'),
+  ...TEMPERAMENT,
+  ...COMPANY,
+  ...PLACES,
+  ...ACTIVITIES,
+  ...TIMES,
+  ...ATTITUDES,
+  ...GRAMMAR,
+  ...UNRELATED,
 ];

@@ -6,7 +6,7 @@ export const UNSTEMMED = `playful loving lovely lively living evening boxing
   scarcely nightly daring trying used affectionate likely lately bedding
   outgoing retiring demanding cuddly snuggly wired tired bored boring fearful
   hateful restless mostly nearly collected composed driven forward curiously
-  sunning watering named dozy tubby winding`;
+  sunning watering named cats pets pats rubs laps petted petting relaxed`;
 
 /** Irregular forms, contractions and common misspellings, as `form:word`. */
 export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
@@ -24,8 +24,8 @@ export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
   n:and w:with luv:love luvs:love lub:love lubs:love wuvs:love loaves:loaf
   favourite:favorite favourites:favorite fave:favorite fav:favorite
   neighbour:neighbor neighbours:neighbor neighbourhood:neighborhood
-  behaviour:behavior cosy:cozy mum:mom kitty:cat kitties:cat feline:cat
-  felines:cat moggy:cat moggies:cat hooman:human hoomans:human ppl:people
+  behaviour:behavior cosy:cozy mum:mom kitty:cat kitties:cats feline:cat
+  felines:cats moggy:cat moggies:cats hooman:human hoomans:human ppl:people
   nite:night nites:night thru:through tho:though til:until till:until
   boi:boy gurl:girl lil:little smol:small fren:friend frens:friend
   laziest:lazy lazier:lazy friendliest:friendly cuddliest:cuddly
@@ -46,3 +46,14 @@ export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
   cannot:not cant:not dont:not doesnt:not didnt:not isnt:not wasnt:not
   wont:not wouldnt:not couldnt:not aint:not hasnt:not havent:not arent:not
   hadnt:not werent:not dosent:not doesent:not dosnt:not nvr:never`;
+
+/** Recognized despite one typo. None is a slip away from a different word. */
+export const OFTEN_MISSPELLED = `affectionate energetic hyperactive lethargic
+  independent standoffish adventurous confident courageous fearless curious
+  inquisitive skittish nervous anxious cautious mischievous mischief naughty
+  destructive troublemaker obedient talkative chatterbox appetite finicky
+  playful cardboard blanket blankets cushion window windows windowsill
+  sunbeam sunbeams sunshine sunlight sunbathing sunbathes radiator fireplace
+  scratching faucet fountain houseplants wrestling wrestles zoomies grooming
+  kneading kneads biscuits climbing obsessed terrified strangers favorite
+  afternoon midnight feather`;

@@ -1,52 +1,23 @@
-// The Japanese word lists.
+// The Japanese word lists. Katakana and hiragana are compared as equals, and
+// most verbs are listed by stem so that any ending may follow.
 
-import {
-  attitude,
-  high,
-  low,
-  negation,
-  thing,
-  time,
-  type Entry,
-} from '../entries';
+import type { Entry } from '../entries';
+import { ACTIVITIES } from './activities';
+import { ATTITUDES } from './attitudes';
+import { COMPANY } from './company';
+import { GRAMMAR } from './grammar';
+import { PLACES } from './places';
+import { TEMPERAMENT } from './temperament';
+import { TIMES } from './times';
+import { UNRELATED } from './unrelated';
 
 export const JAPANESE: Entry[] = [
-  thing('box', '箱'),
-  thing('tree', 'タワー'),
-  thing('bed', 'ベッド'),
-  thing('window', '窓'),
-  thing('sun', '日向'),
-  thing('heater', 'ストーブ, こたつ'),
-  thing('sofa', 'ソファ'),
-  thing('toy', 'おもちゃ'),
-  thing('scratcher', '爪とぎ'),
-  thing('water', '水'),
-  thing('plant', '植物'),
-  thing('pushing', '落とす'),
-  thing('wrestling', 'プロレス'),
-  thing('zoomies', '運動会'),
-  thing('grooming', '毛づくろい'),
-  thing('kneading', 'ふみふみ'),
-  thing('petting', 'なで'),
-  high('energy', '元気'),
-  low('energy', 'のんびり'),
-  high('affection', '甘えん坊'),
-  low('affection', 'クール'),
-  high('boldness', '大胆'),
-  low('boldness', '臆病'),
-  high('mischief', 'いたずら'),
-  low('mischief', 'いい子'),
-  high('appetite', '食いしん坊'),
-  low('appetite', '少食'),
-  high('voice', 'おしゃべり'),
-  low('voice', '無口'),
-  high('catSociability', '猫好き'),
-  low('catSociability', '猫嫌い'),
-  time(['morning'], '朝'),
-  time(['day'], '昼'),
-  time(['evening'], '夕方'),
-  time(['night'], '夜'),
-  attitude('like', 'behind', '好き'),
-  attitude('dislike', 'behind', '嫌い'),
-  negation('behind', 'ない'),
+  ...TEMPERAMENT,
+  ...COMPANY,
+  ...PLACES,
+  ...ACTIVITIES,
+  ...TIMES,
+  ...ATTITUDES,
+  ...GRAMMAR,
+  ...UNRELATED,
 ];

@@ -1,52 +1,23 @@
-// The Chinese word lists.
+// The Chinese word lists. They are written in Simplified characters, to which
+// all text is folded, and cover Taiwan, Hong Kong and mainland usage.
 
-import {
-  attitude,
-  high,
-  low,
-  negation,
-  thing,
-  time,
-  type Entry,
-} from '../entries';
+import type { Entry } from '../entries';
+import { ACTIVITIES } from './activities';
+import { ATTITUDES } from './attitudes';
+import { COMPANY } from './company';
+import { GRAMMAR } from './grammar';
+import { PLACES } from './places';
+import { TEMPERAMENT } from './temperament';
+import { TIMES } from './times';
+import { UNRELATED } from './unrelated';
 
 export const CHINESE: Entry[] = [
-  thing('box', '纸箱'),
-  thing('tree', '跳台, 爬架'),
-  thing('bed', '猫窝'),
-  thing('window', '窗'),
-  thing('sun', '太阳'),
-  thing('heater', '暖炉, 暖气'),
-  thing('sofa', '沙发'),
-  thing('toy', '玩具'),
-  thing('scratcher', '抓板'),
-  thing('water', '水'),
-  thing('plant', '植物, 猫草'),
-  thing('pushing', '推东西'),
-  thing('wrestling', '摔角, 打闹'),
-  thing('zoomies', '跑酷, 暴冲'),
-  thing('grooming', '理毛, 舔毛'),
-  thing('kneading', '踩奶'),
-  thing('petting', '摸'),
-  high('energy', '活泼'),
-  low('energy', '懒'),
-  high('affection', '黏人'),
-  low('affection', '高冷'),
-  high('boldness', '勇敢'),
-  low('boldness', '怕生, 胆小'),
-  high('mischief', '调皮'),
-  low('mischief', '乖'),
-  high('appetite', '贪吃'),
-  low('appetite', '挑食'),
-  high('voice', '爱叫'),
-  low('voice', '安静'),
-  high('catSociability', '亲猫'),
-  low('catSociability', '讨厌其他猫'),
-  time(['morning'], '早上'),
-  time(['day'], '白天'),
-  time(['evening'], '傍晚'),
-  time(['night'], '晚上, 半夜'),
-  attitude('like', 'ahead', '喜欢, 爱'),
-  attitude('dislike', 'ahead', '讨厌'),
-  negation('ahead', '不'),
+  ...TEMPERAMENT,
+  ...COMPANY,
+  ...PLACES,
+  ...ACTIVITIES,
+  ...TIMES,
+  ...ATTITUDES,
+  ...GRAMMAR,
+  ...UNRELATED,
 ];
