@@ -199,21 +199,6 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
     },
   },
   {
-    id: 'windChime',
-    names: {
-      'zh-Hant': '風鈴',
-      'zh-Hans': '风铃',
-      en: 'Wind chime',
-      ja: '風鈴',
-    },
-    notes: {
-      'zh-Hant': '把巷子裡的風也一起帶回家。',
-      'zh-Hans': '把巷子里的风也一块儿带回家。',
-      en: 'Comes with a little of the alley’s breeze.',
-      ja: '路地の風も、いっしょに持ちかえり。',
-    },
-  },
-  {
     id: 'soyFish',
     names: {
       'zh-Hant': '小魚醬油瓶',

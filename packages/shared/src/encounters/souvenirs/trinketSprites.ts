@@ -92,31 +92,31 @@ export const TRINKET_SPRITES: Readonly<Record<string, Sprite>> = {
   paperCrane: {
     edge: rose[0],
     grid: `
-      .......t......
-      .......tt.....
-      ......ttts....
-      ..t...ttts...s
-      .tts..ttts..ts
-      ts.s..ttss..t.
-      ...ts.ttsr.ts.
-      ...tsttssr.sr.
-      ...ttstsrrssr.
-      ....tssrssrr..
-      ....ssrtssr...
-      .....rrrrr....
+      .........e....
+      ........ee....
+      ..e....eet....
+      .ees..eett...e
+      ee.s..ettt..et
+      ...es.etts..es
+      ...eseetts.es.
+      ...esettss.es.
+      ...ettrtssesr.
+      ....ettrsrsr..
+      ....tttsrrsr..
+      .....tssrrr...
     `,
   },
   trainTicket: {
-    edge: teal[0],
+    edge: wood[1],
     grid: `
-      EEEEEEEEE..EEE
-      EeeeeeeeeeeeeD
-      EeBBeeeBeeBBeD
-      EeBBeBBBBeBBeD
-      EeeeeeeBeeeeeD
-      rrrrrrrrrrrrrq
-      EeCCCeCeeeCCeD
-      EDDDDDDDDDDDDD
+      MMMMMMMMMjMMMM
+      MLBBBBBLLLLrrL
+      MLBGBGBLLjLLLL
+      .LBBBBBLLLLhh.
+      .LBeBeBLLjLLL.
+      MLBBBBBLLLLhhL
+      MLhLLLhLLjLLLL
+      KKKKKKKKKKKKKK
     `,
   },
   capsuleToy: {
@@ -210,24 +210,6 @@ export const TRINKET_SPRITES: Readonly<Record<string, Sprite>> = {
       tts.rrreerr.sr
       ts..rreerq..rr
       .....edqq.....
-    `,
-  },
-  windChime: {
-    edge: teal[1],
-    grid: `
-      ....q....
-      ..GGGGF..
-      .GeeGGGF.
-      GGeGGGGGF
-      GGGrrGrGF
-      GGrrrrGFF
-      .FFFFFFF.
-      ....e....
-      ....on...
-      ....onn..
-      .....rnn.
-      .....onnn
-      ......nm.
     `,
   },
   soyFish: {

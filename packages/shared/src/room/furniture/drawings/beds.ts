@@ -1,22 +1,14 @@
 // Soft things to sleep on and knead.
 
 import { PALETTE } from '../../../pixels/palette';
-import {
-  CORAL,
-  GREEN,
-  HONEY,
-  INDIGO,
-  LINEN,
-  MINT,
-  PINE,
-} from '../painting/materials';
+import { CORAL, HONEY, INDIGO, LINEN, MINT, PINE } from '../painting/materials';
 import type { Drawing } from '../painting/painter';
 import type { Sprite } from '../painting/paletteGrid';
-import { box, dots, oval, path } from '../painting/shape';
+import { area, box, dots, oval, path } from '../painting/shape';
 import { BLOSSOM, PAW_PRINT } from './ornaments';
 import { gingham, wicker } from './parts';
 
-const { amber, cream, leaf, rose, straw, teal, wood } = PALETTE;
+const { amber, cream, rose, straw, teal, wood } = PALETTE;
 
 const BED_EAR = `
   ....pp....
@@ -48,14 +40,6 @@ const BUTTER: Sprite = {
   `,
 };
 
-const TASSEL: Sprite = {
-  edge: amber[0],
-  grid: `
-    on
-    nm
-  `,
-};
-
 const HEART = `
   rr.rr
   rrrrq
@@ -63,28 +47,23 @@ const HEART = `
   ..q..
 `;
 
-const bedRing = () => oval(3, 5, 42, 24, 2.3);
-const bedHollow = () => oval(7, 8, 34, 15, 2.7);
-
 export const catBed: Drawing = {
   height: 30,
   draw(paint) {
     paint.shadow(oval(5, 13, 43, 19));
     paint.grid(7, 1, BED_EAR);
     paint.grid(31, 1, BED_EAR);
-    paint.solid(bedRing(), CORAL, 3);
-    paint.fill(bedHollow().moved(0, 1), rose[3]);
-    paint.fill(bedHollow(), rose[1]);
+    paint.solid(oval(3, 5, 42, 24, 2.3), CORAL, 3);
+    const hollow = oval(7, 8, 34, 15, 2.7);
+    paint.fill(hollow.moved(0, 1), rose[3]);
+    paint.fill(hollow, rose[1]);
     paint.fill(oval(8, 11, 32, 12, 2.5), rose[0]);
     paint.face(oval(9, 12, 30, 11, 2.5), LINEN, 2);
-    paint.grid(21, 14, PAW_PRINT);
+    paint.grid(20, 14, PAW_PRINT);
     const stitches = dots('6,21 11,24 17,25 23,25 29,25 35,24 40,21');
     paint.fill(stitches.plus(stitches.moved(1, 0)), cream[3]);
   },
-  front: () => box(0, 21, 48, 9).minus(bedHollow()),
 };
-
-const basketHollow = () => oval(7, 4, 34, 15, 2.7);
 
 export const wickerBasket: Drawing = {
   height: 30,
@@ -94,34 +73,29 @@ export const wickerBasket: Drawing = {
     const rim = oval(3, 1, 42, 21, 2.5);
     paint.solid(rim, PINE);
     paint.darken(rim.where((x, y) => (x + y) % 4 === 0));
-    paint.fill(basketHollow(), wood[1]);
+    paint.fill(oval(7, 4, 34, 15, 2.7), wood[1]);
     const cushion = oval(8, 7, 32, 12, 2.6);
     gingham(paint, cushion, teal[4], teal[3]);
     paint.darken(cushion.minus(cushion.moved(1, 2)));
     paint.sprite(21, 22, BOW);
   },
-  front: () => box(0, 17, 48, 13).minus(basketHollow()),
 };
 
 export const floorCushion: Drawing = {
-  height: 21,
+  height: 22,
   draw(paint) {
-    const cushion = oval(2, 2, 28, 17, 5);
+    // Stuffing rounds the sides, and the sewn corners stay pointed.
+    const cushion = oval(1, 1, 30, 19, 3).plus(box(2, 2, 28, 17));
     paint.shadow(cushion.grown().moved(2, 2));
-    for (const x of [1, 29]) {
-      for (const y of [1, 17]) paint.sprite(x, y, TASSEL);
-    }
-    paint.solid(cushion, GREEN, 3);
-    paint.fill(
-      oval(5, 4, 22, 11, 5).where(
-        (x, y) => y % 3 === 2 && (x + y * 2) % 4 === 0
-      ),
-      leaf[3]
-    );
-    paint.fill(oval(10, 5, 12, 8), leaf[2]);
-    paint.fill(path('12,7 19,10').plus(path('12,10 19,7')), leaf[1]);
-    paint.face(box(15, 8, 2, 2), HONEY);
-    paint.fill(path('5,17 26,17'), leaf[2]);
+    paint.solid(cushion, INDIGO, 4);
+    paint.lighten(oval(4, 3, 22, 11, 3).minus(oval(6, 4, 24, 12, 3)));
+    paint.darken(path('12,6 19,10').plus(path('12,10 19,6')));
+    paint.face(box(15, 7, 2, 2), HONEY);
+    dots('6,6 23,4 24,10 8,11').forEach((x, y) => paint.grid(x, y, BLOSSOM));
+    paint.fill(path('3,17 8,17 9,18 22,18 23,17 28,17'), teal[2]);
+    const tassels = dots('2,2 1,1 29,2 30,1 2,18 1,19 1,20 29,18 30,19 30,20');
+    paint.fill(tassels.grown(), amber[0]);
+    paint.fill(tassels, amber[3]);
   },
 };
 
@@ -170,7 +144,7 @@ export const futon: Drawing = {
         (x, y) => (x + y) % 12 === 0 || (x - y) % 12 === 0
       )
     );
-    dots('35,5 47,5 29,11 41,11 53,11 35,17 47,17 59,17 59,5').forEach((x, y) =>
+    dots('35,11 47,11 29,5 41,5 53,5 29,17 41,17 53,17 59,11').forEach((x, y) =>
       paint.grid(x, y, BLOSSOM)
     );
     paint.darken(box(26, 2, 2, 27));
@@ -178,23 +152,38 @@ export const futon: Drawing = {
   },
 };
 
+const ROLLED_END = `
+  ..BBB..
+  .BEEEB.
+  BEBBBEB
+  BEBEBEB
+  BEBEEEB
+  EEBBBB.
+  EEEEE..
+`;
+
 export const knittedBlanket: Drawing = {
-  height: 22,
+  height: 24,
   draw(paint) {
-    paint.shadow(box(2, 8, 33, 16, 3));
-    paint.solid(box(1, 8, 30, 13, 2), INDIGO);
-    const top = box(1, 2, 30, 15, 3);
-    paint.solid(top, [teal[0], teal[2], teal[3], teal[4]], 2);
+    const blanket = area(
+      '3,2 12,1 20,2 29,1 30,10 32,20 22,21 12,19 0,20 2,11'
+    );
+    paint.shadow(blanket.grown().moved(1, 2));
+    const fringe = blanket.moved(0, 3).where(x => x % 2 === 0);
+    paint.fill(fringe, cream[4]);
+    paint.solid(blanket, MINT);
     const zigzag = (x: number) => Math.abs((x % 4) - 2);
     paint.fill(
-      top.where((x, y) => y === 3 + zigzag(x) || y === 14 - zigzag(x)),
+      blanket.where((x, y) => y === 3 + zigzag(x) || y === 17 - zigzag(x)),
       cream[4]
     );
-    paint.fill(box(1, 6, 30, 6), cream[3]);
-    for (const x of [3, 10, 17, 24]) paint.grid(x, 7, HEART);
-    paint.fill(
-      box(4, 17, 25, 3).where(x => x % 2 === 0),
-      cream[3]
-    );
+    paint.fill(box(0, 7, 32, 7).within(blanket), cream[3]);
+    for (const x of [4, 11, 18]) paint.grid(x, 9, HEART);
+    const roll = box(25, 0, 7, 21, 2);
+    paint.darken(roll.moved(-2, 0));
+    paint.solid(roll, MINT);
+    paint.face(box(25, 5, 7, 6), LINEN);
+    paint.fill(box(27, 7, 3, 2), rose[2]);
+    paint.grid(25, 14, ROLLED_END);
   },
 };

@@ -16,7 +16,7 @@ import type { Sprite } from '../painting/paletteGrid';
 import { area, box, dots, oval, path } from '../painting/shape';
 import { books, cubby, wicker } from './parts';
 
-const { cream, leaf, wood } = PALETTE;
+const { amber, cream, leaf, wood } = PALETTE;
 
 const LUCKY_CAT: Sprite = {
   edge: wood[0],
@@ -66,9 +66,9 @@ const KOKESHI: Sprite = {
 };
 
 const IRON_PULL = `
-  1...1
-  0...0
-  .000.
+  .121.
+  11111
+  .j.j.
 `;
 
 function drawer(
@@ -107,6 +107,10 @@ export const bookcase: Drawing = {
     paint.shadow(box(3, 42, 48, 14, 2));
     paint.solid(box(2, 9, 44, 44), OAK, 2);
     paint.solid(box(1, 1, 46, 10, 1), PINE, 2);
+    paint.fill(
+      path('6,4 17,4').plus(path('24,6 33,6')).plus(path('36,3 41,3')),
+      wood[3]
+    );
     for (const y of [13, 26, 39]) cubby(paint, box(4, y, 40, 11));
     books(paint, 5, 24, [9, 8, 9, 7, 9, 8]);
     paint.sprite(32, 15, LUCKY_CAT);
@@ -155,24 +159,25 @@ export const stepChest: Drawing = {
 };
 
 export const windowBench: Drawing = {
-  height: 32,
+  height: 42,
   draw(paint) {
-    paint.shadow(box(3, 20, 64, 14, 2));
-    paint.solid(box(1, 12, 62, 19), IVORY);
-    for (const x of [4, 24, 43]) cubby(paint, box(x, 18, 17, 10));
-    wicker(paint, box(6, 21, 13, 6));
-    wicker(paint, box(45, 21, 13, 6));
-    paint.fill(box(10, 22, 5, 2).plus(box(49, 22, 5, 2)), wood[0]);
-    books(paint, 25, 27, [7, 6, 7, 7]);
-    paint.darken(box(1, 16, 62, 1));
-    const cushion = box(1, 2, 62, 13, 3);
-    paint.solid(cushion, HONEY, 3);
-    const stripes = cushion.where(x => x % 8 > 5 && x < 60).moved(1, 0);
-    paint.fill(stripes, cream[4]);
-    paint.fill(
-      stripes.where((_, y) => y > 11),
-      cream[2]
-    );
+    paint.shadow(box(3, 30, 64, 14, 2));
+    for (let x = 7; x < 58; x += 6) paint.solid(box(x, 5, 2, 10), IVORY);
+    paint.solid(box(2, 2, 60, 3), IVORY);
+    for (const x of [1, 60]) paint.solid(box(x, 1, 3, 24), IVORY);
+    paint.solid(box(1, 22, 62, 19), IVORY);
+    for (const x of [4, 24, 43]) cubby(paint, box(x, 28, 17, 10));
+    wicker(paint, box(6, 31, 13, 6));
+    wicker(paint, box(45, 31, 13, 6));
+    paint.fill(box(10, 32, 5, 2).plus(box(49, 32, 5, 2)), wood[0]);
+    books(paint, 25, 37, [7, 6, 7, 7]);
+    paint.darken(box(1, 26, 62, 1));
+    for (const x of [3, 33]) {
+      paint.solid(box(x, 13, 28, 12, 2), HONEY, 3);
+      const buttons = dots('7,17 14,17 21,17').moved(x, 0);
+      paint.fill(buttons, amber[1]);
+      paint.fill(buttons.moved(0, 1), amber[4]);
+    }
   },
 };
 

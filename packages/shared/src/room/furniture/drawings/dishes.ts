@@ -16,18 +16,19 @@ const FOOD_BOWL: Sprite = {
     .spqqqqqqqqpr.
     .ssqqrrrrqqrr.
     srsssssssrrrrq
-    srrrreeererrrq
-    rrrreeeeeerrqq
-    .rrrreeereqqq.
+    srrrreerrerrrq
+    rrrreeeeerrrqq
+    .rrrreerreqqq.
     ...qqqqqqqq...
   `,
 };
 
 const KIBBLE = `
-  ...gggg...
-  .ggjihjgg.
-  gjihgjihig
-  hgjjhihjgh
+  ....gg....
+  ..ggjigg..
+  .gjihgjig.
+  gihgjihghg
+  hgjihgjigh
   .hihgjhih.
 `;
 
@@ -46,14 +47,14 @@ const WATER_BOWL: Sprite = {
   `,
 };
 
-const GRILLED_FISH: Sprite = {
-  edge: teal[0],
+const SEA_BREAM: Sprite = {
+  edge: rose[0],
   grid: `
-    ...CCCCC....C
-    .CCDBDBDCC.CC
-    DE0DDDDDDDCC.
-    EEEeeeeeED.DC
-    ..eeee55....D
+    ....rrr.....
+    ..srrrrrr..r
+    .s0srsrsrrrr
+    ttttstssr.rq
+    ..eeett....q
   `,
 };
 
@@ -78,7 +79,7 @@ export const foodBowl: Drawing = {
   draw(paint, { empty }) {
     paint.shadow(oval(1, 9, 18, 6));
     paint.sprite(1, 3, FOOD_BOWL);
-    if (!empty) paint.grid(3, 2, KIBBLE);
+    if (!empty) paint.grid(3, 1, KIBBLE);
   },
 };
 
@@ -101,9 +102,9 @@ export const fishDish: Drawing = {
       rose[2],
     ]);
     paint.fill(path('4,13 11,13'), amber[3]);
-    paint.solid(oval(-1, 3, 18, 8, 2.4), CHINA);
-    if (empty) paint.grid(2, 5, FISH_BONES);
-    else paint.sprite(2, 3, GRILLED_FISH);
+    paint.solid(oval(-1, 4, 18, 7, 2.4), CHINA);
+    if (empty) paint.grid(2, 6, FISH_BONES);
+    else paint.sprite(2, 3, SEA_BREAM);
   },
 };
 

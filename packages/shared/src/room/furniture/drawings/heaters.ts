@@ -13,7 +13,6 @@ import type { Drawing } from '../painting/painter';
 import type { Sprite } from '../painting/paletteGrid';
 import { area, box, dots, oval, path } from '../painting/shape';
 import { BLOSSOM, STEAM, TANGERINE } from './ornaments';
-import { gingham } from './parts';
 
 const { amber, cream, ink, rose, teal, wood } = PALETTE;
 
@@ -100,24 +99,36 @@ export const stove: Drawing = {
   },
 };
 
+const DRYING_SOCK: Sprite = {
+  edge: rose[0],
+  grid: `
+    ..eeed
+    ..eeed
+    ..srrq
+    ..rrrq
+    ..eeed
+    ..rrrq
+    ..rrrq
+    .srrrd
+    errrdd
+    edqq..
+  `,
+};
+
 export const radiator: Drawing = {
-  height: 32,
+  height: 34,
   draw(paint) {
-    paint.shadow(box(2, 26, 33, 8, 3));
-    for (const x of [4, 25]) paint.solid(box(x, 28, 3, 3, 1), IRON);
-    paint.fill(box(2, 10, 24, 16), amber[1]);
-    for (const x of [1, 6, 11, 16]) {
-      paint.solid(box(x, 6, 3, 22, 1), STEEL, 2);
-      paint.fill(box(x + 4, 13, 1, 11), amber[2]);
+    paint.shadow(box(2, 28, 33, 8, 3));
+    for (const x of [2, 26]) paint.solid(box(x, 29, 2, 4), IRON);
+    for (const y of [11, 25]) paint.solid(box(2, y, 29, 2), IRON);
+    for (let x = 1; x < 26; x += 6) {
+      paint.solid(box(x, 3, 4, 27, 1), STEEL, 2);
+      paint.fill(box(x, 3, 4, 7, 1), cream[4]);
+      paint.fill(box(x + 2, 13, 1, 12), ink[4]);
     }
-    paint.solid(box(21, 6, 10, 22, 2), STEEL, 2);
-    paint.solid(box(24, 15, 4, 4, 1), IRON);
-    paint.fill(path('25,15 25,16'), cream[4]);
-    paint.fill(box(23, 22, 2, 2), rose[1]);
-    paint.fill(box(27, 22, 2, 2), amber[2]);
-    const pad = box(1, 1, 30, 10, 3);
-    paint.fill(pad.grown(), amber[0]);
-    gingham(paint, pad, amber[4], amber[3]);
-    paint.darken(pad.minus(pad.moved(0, -2)));
+    paint.solid(box(32, 9, 1, 6), CORAL);
+    paint.sprite(7, 7, DRYING_SOCK);
+    for (const x of [6, 14, 22])
+      paint.fill(path('1,-5 0,-4 0,-3 1,-2 1,-1 0,0').moved(x, 0), rose[2]);
   },
 };

@@ -27,29 +27,12 @@ function paperShade(
   paint.solid(box(5, top + height, 6, 1), WALNUT);
 }
 
-const GOLDFISH_PRINT = `
-  .rrr..r
-  rqrrrr.
-  .rrr..r
-`;
-
-const PLUM_BRANCH = `
-  ......r.
-  .....rnr
-  .r..g.r.
-  rnrg....
-  .rg..s..
-  .g......
-  g.......
-`;
-
 export const paperLantern: Drawing = {
   height: 23,
   draw(paint) {
     paint.shadow(oval(1, 18, 18, 6));
     for (const x of [4, 11]) paint.solid(box(x, 17, 1, 4), WALNUT);
     paperShade(paint, 2, 16, 15);
-    paint.grid(5, 8, GOLDFISH_PRINT);
   },
 };
 
@@ -60,8 +43,7 @@ export const floorLamp: Drawing = {
     paint.solid(oval(2, 54, 12, 4), WALNUT);
     paint.solid(box(7, 22, 2, 33), [wood[0], wood[2], wood[3], wood[3]]);
     paperShade(paint, 2, 18, 20);
-    paint.grid(4, 9, PLUM_BRANCH);
-    paint.fill(box(12, 24, 1, 5), rose[0]);
+    paint.fill(box(12, 22, 1, 7), rose[0]);
     paint.fill(box(12, 29, 1, 3), rose[1]);
   },
 };

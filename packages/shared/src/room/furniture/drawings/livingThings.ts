@@ -179,6 +179,8 @@ export const fishTank: Drawing = {
     paint.grid(14, 11, GOLDFISH);
     paint.grid(8, 18, SMALL_GOLDFISH);
     paint.fill(dots('12,12 11,10 17,18').plus(path('3,12 5,10')), cream[4]);
-    paint.solid(box(1, 1, 30, 3, 1), INDIGO);
+    paint.solid(box(1, -1, 30, 7, 1), INDIGO);
+    paint.fill(box(3, 0, 26, 3), sky[0]);
+    paint.fill(path('6,1 10,1').plus(path('19,2 24,2')), sky[1]);
   },
 };

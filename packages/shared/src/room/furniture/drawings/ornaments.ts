@@ -6,12 +6,12 @@ import type { Sprite } from '../painting/paletteGrid';
 const { amber, rose } = PALETTE;
 
 export const PAW_PRINT = `
-  ..s.s..
-  s.s.s.s
-  s.....s
-  ..sss..
-  .sssss.
-  .ss.ss.
+  ..ss.ss..
+  ..ss.ss..
+  ss.....ss
+  ss.sss.ss
+  ..sssss..
+  ..sssss..
 `;
 
 export const DAISY = `
@@ -53,13 +53,14 @@ export const TANGERINE: Sprite = {
 export const DARUMA: Sprite = {
   edge: rose[0],
   grid: `
-    ..rqqqq..
-    .reeeeeq.
-    .qe0e0eq.
-    rqeeeeeqq
-    rqqeseqqp
-    qqqqqqqqp
+    ..rrqqq..
+    .rqqqqqq.
+    .qdddddq.
+    rd0ddd0dq
+    rsddqddsq
+    qqdddddqp
+    qqqqnqqqp
     qqnqnqnqp
-    .qnqnqnp.
+    .qnqqqnp.
   `,
 };

@@ -12,7 +12,7 @@ import {
   type Material,
 } from '../painting/materials';
 import type { Painter } from '../painting/painter';
-import { box, type Shape } from '../painting/shape';
+import { box, oval, type Shape } from '../painting/shape';
 
 const { cream, wood } = PALETTE;
 
@@ -91,6 +91,6 @@ export function ball(
   y: number,
   material: Material
 ): void {
-  paint.solid(box(x, y, 4, 4, 1), material);
+  paint.solid(oval(x, y, 5, 5), material);
   paint.fill(box(x + 1, y + 1, 1, 1), cream[4]);
 }

@@ -2,14 +2,15 @@
 
 import { PALETTE } from '../../../pixels/palette';
 import {
-  CORAL,
   GREEN,
   HONEY,
   INDIGO,
   MINT,
+  ORANGE,
   WALNUT,
 } from '../painting/materials';
 import type { Drawing, Painter } from '../painting/painter';
+import type { Sprite } from '../painting/paletteGrid';
 import { box, dots, oval, path } from '../painting/shape';
 import { DAISY } from './ornaments';
 import { gingham } from './parts';
@@ -104,29 +105,41 @@ export const armchair: Drawing = {
   },
 };
 
+const FELT_LEAF: Sprite = {
+  edge: leaf[0],
+  grid: `
+    .....xxxw..
+    h..xxwwwwww
+    hgxwvvvvwv.
+    hg.wwwwvv..
+  `,
+};
+
 export const beanbag: Drawing = {
-  height: 34,
+  height: 32,
   draw(paint) {
-    const bag = oval(2, 12, 44, 21, 2.4)
-      .plus(oval(7, 2, 34, 28))
-      .plus(oval(19, 0, 12, 8));
-    paint.shadow(oval(5, 20, 45, 16));
-    paint.solid(bag, HONEY, 4);
-    paint.darken(bag.minus(bag.moved(-2, -1)));
-    const dent = oval(9, 14, 29, 11);
-    paint.fill(dent.moved(0, 1), amber[4]);
+    const back = oval(6, 1, 37, 26, 2.2);
+    const seat = oval(2, 12, 44, 19, 2.4);
+    paint.shadow(oval(5, 18, 45, 16));
+    paint.solid(back.plus(seat), ORANGE, 4);
+    paint.lighten(oval(10, 3, 22, 10).minus(oval(12, 6, 24, 12)));
+    const dent = oval(10, 11, 28, 12);
+    paint.fill(oval(7, 15, 33, 10), amber[3]);
     paint.fill(dent, amber[2]);
-    paint.fill(dent.minus(dent.moved(0, 1)), amber[1]);
-    paint.fill(dent.within(dent.moved(1, 5)), amber[3]);
-    for (const seam of [
-      '22,2 17,7 15,14',
-      '27,2 31,7 32,14',
-      '10,25 9,28',
-      '37,25 38,27',
+    paint.fill(dent.minus(dent.moved(1, -3)), amber[1]);
+    for (const crease of [
+      '11,16 8,13',
+      '36,16 40,13',
+      '18,19 16,14',
+      '25,19 25,13',
+      '31,18 33,14',
+      '12,27 13,29',
+      '34,27 33,29',
     ]) {
-      paint.fill(path(seam), amber[2]);
+      paint.darken(path(crease));
     }
-    paint.fill(path('11,11 12,8 15,5'), amber[4]);
-    paint.solid(box(45, 24, 3, 2), CORAL);
+    paint.fill(dots('34,7 37,9 35,10 6,21 41,20 39,23'), amber[1]);
+    paint.fill(path('14,5 17,4'), amber[4]);
+    paint.sprite(23, -2, FELT_LEAF);
   },
 };

@@ -20,7 +20,7 @@ import { area, box, dots, oval, path } from '../painting/shape';
 import { BLOSSOM } from './ornaments';
 import { ball, sisalPost } from './parts';
 
-const { cream, ink, leaf, rose, teal, wood } = PALETTE;
+const { cream, leaf, rose, teal, wood } = PALETTE;
 
 const BLUEBIRD: Sprite = {
   edge: teal[0],
@@ -40,18 +40,6 @@ const CACTUS_FLOWER: Sprite = {
     s.t.s
     stnts
     .rsr.
-  `,
-};
-
-const TOY_FISH: Sprite = {
-  edge: teal[0],
-  grid: `
-    .D.
-    E0D
-    EDC
-    DDC
-    .C.
-    D.C
   `,
 };
 
@@ -77,7 +65,7 @@ export const catTree: Drawing = {
       3
     );
     paint.darken(oval(34, 53, 11, 5).plus(box(7, 55, 22, 4)));
-    sisalPost(paint, 34, 40, 6, 15);
+    sisalPost(paint, 36, 40, 6, 15);
     paint.solid(box(4, 37, 22, 20, 2), [wood[2], cream[2], cream[3], cream[4]]);
     paint.solid(box(4, 33, 22, 7, 2), PINK);
     const door = oval(9, 43, 12, 12);
@@ -88,28 +76,30 @@ export const catTree: Drawing = {
     paint.darken(box(11, 14, 6, 3));
     deck(paint, 27, 31, 22, PINK);
     paint.fill(path('3,13 3,21'), wood[1]);
-    ball(paint, 2, 22, HONEY);
+    ball(paint, 1, 22, HONEY);
     deck(paint, -1, 1, 30, PINK);
   },
 };
 
 function blossomCloud(paint: Painter, x: number, y: number): void {
-  const cloud = oval(5, 0, 13, 11)
-    .plus(oval(0, 5, 12, 10))
-    .plus(oval(12, 4, 12, 10))
-    .plus(oval(6, 8, 13, 9))
-    .moved(x, y);
-  paint.solid(cloud, PINK, 3);
-  paint.fill(
-    oval(7, 1, 8, 5)
-      .plus(oval(2, 6, 6, 4))
-      .moved(x, y),
-    rose[4]
+  const puffs = [
+    oval(4, 0, 11, 10),
+    oval(12, 1, 10, 10),
+    oval(-1, 6, 11, 10),
+    oval(15, 7, 10, 9),
+    oval(6, 8, 12, 10),
+  ].map(puff => puff.moved(x, y));
+  paint.solid(
+    puffs.reduce((cloud, puff) => cloud.plus(puff)),
+    PINK,
+    2
   );
-  dots('9,2 3,8 16,6').forEach((right, down) =>
+  for (const puff of puffs)
+    paint.fill(puff.minus(puff.moved(1, 3)).within(puff.moved(0, -3)), rose[4]);
+  dots('8,3 2,9 17,4 11,11').forEach((right, down) =>
     paint.grid(x + right, y + down, BLOSSOM)
   );
-  paint.fill(dots('11,9 12,10 13,10 14,9 8,12 20,9').moved(x, y), rose[2]);
+  paint.fill(dots('13,6 7,13 20,11').moved(x, y), rose[2]);
 }
 
 export const blossomTree: Drawing = {
@@ -131,14 +121,14 @@ export const blossomTree: Drawing = {
         .plus(path('35,83 36,87'))
     );
     sisalPost(paint, 28, 58, 9, 22);
-    dots('20,0 5,7 35,6 -3,21 43,18 12,17 28,16').forEach((x, y) =>
+    dots('20,1 6,6 34,6 20,11 0,19 40,18').forEach((x, y) =>
       blossomCloud(paint, x, y)
     );
     deck(paint, 17, 23, 30, LINEN);
     deck(paint, 41, 50, 24, PINK);
     deck(paint, 0, 62, 24, PINK);
     paint.fill(path('59,64 59,69'), wood[1]);
-    ball(paint, 58, 70, HONEY);
+    ball(paint, 57, 70, HONEY);
     const petals = dots('9,85 16,88 19,84 47,87 53,84 42,83');
     paint.fill(petals, rose[4]);
     paint.fill(petals.moved(1, 0), rose[3]);
@@ -148,31 +138,32 @@ export const blossomTree: Drawing = {
 export const windowPerch: Drawing = {
   height: 52,
   draw(paint) {
-    paint.shadow(oval(2, 45, 33, 9));
-    paint.fill(path('29,19 32,14 32,7'), ink[2]);
-    paint.sprite(28, 2, BLUEBIRD);
-    paint.solid(area('27,22 30,22 6,51 3,51'), OAK);
-    paint.solid(area('2,22 5,22 29,51 26,51'), PINE);
-    paint.fill(box(15, 37, 2, 1), wood[0]);
-    const sling = oval(2, 14, 28, 19);
-    paint.solid(
-      sling.where((_, y) => y > 21),
-      MINT,
-      2
-    );
+    paint.shadow(box(0, 46, 36, 8, 3));
+    paint.solid(box(0, 42, 32, 2), OAK);
+    for (const x of [-1, 31]) {
+      paint.solid(box(x, 12, 2, 37), PINE);
+      paint.solid(box(x - 1, 48, 4, 3), OAK);
+    }
+    const sling = oval(0, -2, 32, 36, 2.6)
+      .minus(oval(0, 8, 32, 11))
+      .where((_, y) => y > 13);
+    paint.solid(sling, MINT, 2);
     paint.fill(
-      sling.where((x, y) => y > 21 && x % 6 < 2),
+      sling.where(x => x % 6 < 2),
       cream[3]
     );
-    paint.solid(oval(0, 15, 32, 12, 2.5), PINE);
-    const seat = oval(2, 17, 28, 8, 2.5);
-    paint.fill(seat, teal[3]);
+    paint.darken(sling.minus(sling.moved(0, -2)));
+    const hollow = oval(1, 3, 30, 24, 2.8);
+    const farSide = sling.within(hollow);
+    paint.fill(sling.within(hollow.moved(0, 1)), cream[4]);
+    paint.fill(farSide, cream[1]);
     paint.fill(
-      seat.where(x => x % 6 < 2),
-      cream[3]
+      farSide.where(x => x % 6 > 1),
+      teal[2]
     );
-    paint.darken(seat.minus(seat.moved(1, 3)));
-    paint.darken(seat.minus(seat.moved(0, 1)));
+    paint.fill(farSide.minus(hollow.moved(0, -1)), teal[1]);
+    paint.solid(box(-2, 10, 4, 3), OAK);
+    paint.sprite(28, 6, BLUEBIRD);
   },
 };
 
@@ -185,8 +176,8 @@ export const scratchingPost: Drawing = {
     sisalPost(paint, 4, 5, 8, 27);
     paint.fill(path('6,15 6,20').plus(path('9,16 9,22')), wood[3]);
     paint.fill(dots('2,18 3,19 13,23 12,24'), cream[3]);
-    paint.fill(path('14,5 16,7 16,11'), wood[1]);
-    paint.sprite(15, 12, TOY_FISH);
+    paint.fill(path('14,4 17,6 17,11'), wood[1]);
+    ball(paint, 15, 12, PINK);
     paint.solid(oval(2, 1, 12, 5, 3), MINT, 2);
   },
 };
@@ -195,7 +186,7 @@ export const cactusScratcher: Drawing = {
   height: 43,
   draw(paint) {
     paint.shadow(oval(2, 37, 18, 8));
-    const cactus = box(4, 4, 8, 30, 3)
+    const cactus = box(4, 4, 8, 33, 3)
       .plus(box(-3, 14, 5, 11, 2))
       .plus(box(-2, 21, 8, 4, 1))
       .plus(box(14, 9, 5, 11, 2))
@@ -207,7 +198,7 @@ export const cactusScratcher: Drawing = {
       dots('5,10 8,13 5,17 9,20 6,24 8,28 9,8 -1,17 0,22 16,12 15,17'),
       cream[3]
     );
-    paint.solid(box(1, 32, 14, 3), ORANGE);
+    paint.solid(box(1, 34, 14, 2), ORANGE);
     paint.fill(
       box(3, 38, 10, 2).where((x, y) => (x + y) % 2 === 0),
       cream[3]

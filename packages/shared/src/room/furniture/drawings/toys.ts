@@ -3,20 +3,20 @@
 import { PALETTE } from '../../../pixels/palette';
 import {
   CORAL,
-  GREEN,
   HONEY,
   INDIGO,
-  LINEN,
   MINT,
   PINE,
+  PINK,
   type Material,
 } from '../painting/materials';
 import type { Drawing, Painter } from '../painting/painter';
 import type { Sprite } from '../painting/paletteGrid';
 import { box, oval, path } from '../painting/shape';
+import { BLOSSOM } from './ornaments';
 import { ball, wicker } from './parts';
 
-const { amber, ink, rose, wood } = PALETTE;
+const { amber, cream, ink, rose, teal, wood } = PALETTE;
 
 const MOUSE: Sprite = {
   edge: ink[2],
@@ -35,35 +35,51 @@ const MOUSE: Sprite = {
 const WINDING_KEY: Sprite = {
   edge: amber[0],
   grid: `
-    on.on
-    nmnnm
-    ..m..
-    ..m..
+    oon.oon
+    o.nnn.m
+    nmmnmmm
+    ...n...
+    ...m...
   `,
 };
 
 const CAT_KNOB: Sprite = {
-  edge: amber[0],
+  edge: wood[1],
   grid: `
-    o......n
-    on....nm
-    onnnnnnm
-    nfnnnnfm
-    nnnrrnnm
-    .mmmmmm.
+    e......e
+    es....sd
+    eeeeeeed
+    efeeeefd
+    eeerredd
+    .dddddc.
   `,
 };
 
-const FEATHERS: Sprite = {
+const PINK_FEATHER: Sprite = {
   edge: rose[0],
   grid: `
-    ...n...
-    ..sen..
-    .tsenn.
-    .sreon.
-    tsreonm
-    sr.e.nm
-    s..d..m
+    .....e
+    ...tes
+    ..tesr
+    .ttesr
+    .tesr.
+    ttesr.
+    tesr..
+    tsr...
+    s.....
+  `,
+};
+
+const BLUE_FEATHER: Sprite = {
+  edge: teal[1],
+  grid: `
+    e...
+    GeF.
+    GeFF
+    GeFC
+    .GeC
+    .GFC
+    ..F.
   `,
 };
 
@@ -77,7 +93,7 @@ export const toyMouse: Drawing = {
   draw(paint) {
     paint.shadow(oval(1, 11, 17, 5));
     paint.fill(path('14,11 16,10 17,8 16,6 17,4 18,4'), rose[1]);
-    paint.sprite(8, 2, WINDING_KEY);
+    paint.sprite(7, 1, WINDING_KEY);
     paint.sprite(1, 5, MOUSE);
     paint.fill(box(4, 13, 2, 2).plus(box(10, 13, 2, 2)), ink[1]);
   },
@@ -99,35 +115,42 @@ export const yarnBasket: Drawing = {
 };
 
 export const featherWand: Drawing = {
-  height: 34,
+  height: 36,
   draw(paint) {
-    paint.shadow(oval(4, 29, 15, 6));
-    const rod = path('11,27 13,19 14,12 13,6 11,3 8,1 5,1');
-    paint.fill(rod.moved(1, 0), wood[0]);
-    paint.fill(rod, wood[2]);
-    paint.fill(path('4,2 3,4 3,8'), ink[2]);
-    paint.sprite(0, 12, FEATHERS);
-    ball(paint, 2, 8, HONEY);
-    paint.solid(oval(4, 27, 12, 6, 2.5), MINT, 2);
-    paint.solid(box(10, 25, 3, 3, 1), MINT);
+    paint.shadow(oval(3, 31, 17, 6));
+    const rod = path('9,29 16,2');
+    paint.solid(rod, PINE);
+    paint.fill(path('15,1 11,1 8,3 6,6 6,9'), ink[2]);
+    paint.sprite(7, 13, BLUE_FEATHER);
+    paint.sprite(0, 13, PINK_FEATHER);
+    paint.solid(box(5, 10, 2, 2), HONEY);
+    paint.solid(
+      oval(3, 28, 12, 12).where((_, y) => y < 35),
+      CORAL,
+      2
+    );
+    paint.grid(7, 30, BLOSSOM);
   },
 };
 
 export const ballTower: Drawing = {
-  height: 28,
+  height: 33,
   draw(paint) {
-    paint.shadow(oval(2, 19, 33, 11));
-    [INDIGO, MINT, LINEN].forEach((plastic, tier) => {
-      const x = 1 + tier * 3;
-      const y = 16 - tier * 6;
-      const width = 30 - tier * 6;
-      paint.solid(oval(x, y, width, 11 - tier, 2.3), plastic, 2);
-      paint.fill(oval(x + 2, y + 1, width - 4, 7 - tier), plastic[0]);
-      paint.fill(oval(x + 4, y + 1, width - 8, 5 - tier), plastic[1]);
-    });
-    paint.sprite(12, 1, CAT_KNOB);
-    ball(paint, 5, 18, CORAL);
-    ball(paint, 22, 12, HONEY);
-    ball(paint, 8, 6, GREEN);
+    paint.shadow(oval(2, 25, 33, 10));
+    const tiers = [
+      { x: 1, y: 23, ballX: 4, track: INDIGO, toy: CORAL },
+      { x: 3, y: 14, ballX: 22, track: MINT, toy: HONEY },
+      { x: 6, y: 6, ballX: 6, track: MINT, toy: PINK },
+    ];
+    for (const { x, y, track } of tiers) {
+      const width = 32 - 2 * x;
+      const depth = Math.round(width / 4);
+      paint.solid(oval(x, y, width, depth + 1, 2.5), track, 2);
+      paint.fill(oval(x + 2, y + 1, width - 4, depth - 2, 2.5), cream[3]);
+      paint.fill(oval(x + 6, y + 2, width - 12, depth - 4), cream[1]);
+      paint.solid(box(14, y - 4, 4, 7), MINT);
+    }
+    paint.sprite(12, -1, CAT_KNOB);
+    for (const { y, ballX, toy } of tiers) ball(paint, ballX, y - 1, toy);
   },
 };

@@ -14,7 +14,6 @@ import {
 import type { Drawing } from '../painting/painter';
 import type { Sprite } from '../painting/paletteGrid';
 import { box, dots, oval, path } from '../painting/shape';
-import { BLOSSOM } from './ornaments';
 import { books } from './parts';
 
 const { amber, cream, ink, leaf, rose, teal, wood } = PALETTE;
@@ -65,13 +64,27 @@ const PORTRAIT = `
   .eeeeeeedd.
 `;
 
-const CANDLE_FLAME: Sprite = {
-  edge: amber[2],
-  grid: `
-    o.
-    Me
-  `,
-};
+const CANDLE = `
+  ..m..
+  .mom.
+  .mem.
+  ..g..
+  aeeda
+  aeeda
+  aedca
+  aedca
+`;
+
+const POSY = `
+  ....aea...
+  ...aenea..
+  .qsqaea...
+  qsosqv.kok
+  .qsqwvkoeo
+  ..vwxv.kok
+  xw.vvvwv..
+  .wwvvvw...
+`;
 
 const IVY_LEAF = `
   .vvv.
@@ -103,21 +116,15 @@ export const wallClock: Drawing = {
 export const memorialFrame: Drawing = {
   height: 32,
   draw(paint) {
-    const frame = box(7, 3, 19, 22, 3);
-    paint.shadow(frame.moved(2, 2).plus(box(4, 28, 29, 3)));
+    const frame = box(8, 3, 17, 22, 2);
+    paint.shadow(frame.moved(2, 2).plus(box(3, 28, 30, 3)));
     paint.solid(frame, PINE);
     paint.solid(box(10, 6, 13, 16, 1), [wood[2], teal[2], teal[2], teal[2]]);
     paint.grid(11, 9, PORTRAIT);
-    paint.solid(box(2, 26, 29, 2), PINE);
-    paint.fill(
-      path('4,22 3,17').plus(path('5,22 6,19')).plus(dots('2,20 1,19')),
-      leaf[1]
-    );
-    paint.solid(box(3, 22, 3, 3), MINT);
-    paint.sprite(1, 14, { edge: rose[2], grid: BLOSSOM });
-    paint.sprite(5, 17, { edge: amber[2], grid: BLOSSOM });
-    paint.solid(box(27, 21, 2, 4), LINEN);
-    paint.sprite(27, 17, CANDLE_FLAME);
+    paint.solid(box(1, 26, 30, 2), PINE);
+    paint.solid(box(2, 21, 4, 4, 1), MINT);
+    paint.grid(-1, 13, POSY);
+    paint.grid(27, 17, CANDLE);
   },
 };
 
@@ -132,10 +139,13 @@ export const mountainPrint: Drawing = {
     paint.fill(box(5, 17, 22, 8).plus(box(5, 15, 22, 1)), rose[4]);
     paint.fill(oval(20, 11, 5, 5), rose[1]);
     paint.grid(5, 14, MOUNTAIN);
-    paint.fill(box(5, 22, 22, 3), teal[0]);
+    paint.fill(box(5, 22, 22, 3), teal[3]);
     paint.fill(
-      box(5, 23, 22, 1).where(x => x % 5 < 3),
-      teal[3]
+      path('7,23 10,23')
+        .plus(path('13,22 19,22'))
+        .plus(path('15,24 17,24'))
+        .plus(path('22,23 24,23')),
+      teal[4]
     );
     paint.fill(path('6,13 11,13').plus(path('8,12 10,12')), cream[4]);
   },
@@ -148,8 +158,8 @@ export const fishGarland: Drawing = {
     [CORAL, ORANGE, INDIGO, GREEN, CORAL].forEach((felt, index) => {
       const x = 3 + index * 9;
       const y = index === 0 || index === 4 ? 4 : 6;
-      const fish = box(0, 0, 5, 7, 2)
-        .plus(dots('1,7 2,7 3,7 0,8 1,8 3,8 4,8'))
+      const fish = box(0, 0, 5, 6, 1)
+        .plus(dots('2,-1 2,6 1,7 2,7 3,7 1,8 3,8'))
         .moved(x, y);
       paint.shadow(fish.moved(1, 1));
       paint.face(fish, felt);

@@ -18,7 +18,7 @@ export const CLIMB_KINDS: readonly FurnitureKind[] = [
     columns: 3,
     rows: 1,
     spots: [
-      on(13, 55, 'tree'),
+      on(14, 55, 'tree'),
       on(38, 25, 'tree'),
       ...eitherSide(3, 'scratcher'),
     ],
@@ -36,7 +36,7 @@ export const CLIMB_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 2,
     rows: 1,
-    spots: [on(16, 27, 'window')],
+    spots: [on(16, 25, 'window')],
   },
   {
     id: 'windowBench',
@@ -66,7 +66,7 @@ export const CLIMB_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 3,
     rows: 1,
-    spots: [on(19, 46, 'tree', 'pushing')],
+    spots: [on(23, 46, 'tree', 'pushing')],
     ledge: { x: 40, lift: 46, objectId: 'daruma' },
   },
   {
@@ -101,7 +101,6 @@ export const CLIMB_KINDS: readonly FurnitureKind[] = [
       on(32, 66, 'tree', 'window'),
       on(12, 26, 'tree'),
       on(53, 38, 'tree'),
-      ...eitherSide(4, 'scratcher'),
     ],
   },
 ];

@@ -22,8 +22,8 @@ export const COMFORT_KINDS: readonly FurnitureKind[] = [
   {
     id: 'radiator',
     names: {
-      'zh-Hant': '葉片式電暖器',
-      'zh-Hans': '电暖气',
+      'zh-Hant': '葉片式暖氣',
+      'zh-Hans': '暖气片',
       en: 'Radiator',
       ja: 'オイルヒーター',
     },
@@ -32,7 +32,7 @@ export const COMFORT_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 2,
     rows: 1,
-    spots: [on(16, 24, 'heater'), ...eitherSide(2, 'heater')],
+    spots: [on(16, 25, 'heater'), ...eitherSide(2, 'heater')],
   },
   {
     id: 'stove',
@@ -63,8 +63,8 @@ export const COMFORT_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 4,
     rows: 2,
-    spots: [on(29, 23, 'heater', 'pushing'), ...eitherSide(4, 'heater')],
-    ledge: { x: 49, lift: 23, objectId: 'tangerine' },
+    spots: [on(35, 23, 'heater', 'pushing'), ...eitherSide(4, 'heater')],
+    ledge: { x: 51, lift: 23, objectId: 'tangerine' },
   },
   {
     id: 'paperLantern',

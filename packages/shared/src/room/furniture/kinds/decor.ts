@@ -1,7 +1,7 @@
 // Plants, the fish tank and things for the wall.
 
 import type { FurnitureKind } from '../types';
-import { eitherSide } from './spots';
+import { eitherSide, on } from './spots';
 
 export const DECOR_KINDS: readonly FurnitureKind[] = [
   {
@@ -47,7 +47,7 @@ export const DECOR_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 2,
     rows: 1,
-    spots: [...eitherSide(2, 'water')],
+    spots: [on(16, 33, 'water'), ...eitherSide(2, 'toy')],
     light: { x: 16, lift: 22, radius: 26 },
   },
   {

@@ -77,7 +77,7 @@ export const DINE_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 3,
     rows: 2,
-    spots: [on(22, 14, 'pushing')],
+    spots: [on(25, 14, 'pushing')],
     ledge: { x: 41, lift: 15, objectId: 'mug' },
   },
   {
@@ -93,9 +93,9 @@ export const DINE_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 3,
     rows: 1,
-    spots: [on(24, 22, 'pushing')],
+    spots: [on(26, 22, 'pushing')],
     ledge: { x: 42, lift: 22, objectId: 'pen' },
-    light: { x: 9, lift: 37, radius: 30 },
+    light: { x: 10, lift: 35, radius: 30 },
   },
   {
     id: 'cupboard',
@@ -110,7 +110,7 @@ export const DINE_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 4,
     rows: 1,
-    spots: [on(35, 22, 'pushing')],
+    spots: [on(40, 22, 'pushing')],
     ledge: { x: 56, lift: 22, objectId: 'bubbleTea' },
   },
 ];

@@ -1,7 +1,7 @@
 // Beds, cushions and seats.
 
 import type { FurnitureKind } from '../types';
-import { inside, on } from './spots';
+import { on } from './spots';
 
 export const REST_KINDS: readonly FurnitureKind[] = [
   {
@@ -17,7 +17,7 @@ export const REST_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 3,
     rows: 1,
-    spots: [inside(24, 6, 'bed')],
+    spots: [on(24, 7, 'bed')],
   },
   {
     id: 'floorCushion',
@@ -47,7 +47,7 @@ export const REST_KINDS: readonly FurnitureKind[] = [
     layer: 'floor',
     columns: 3,
     rows: 1,
-    spots: [inside(24, 8, 'bed')],
+    spots: [on(24, 10, 'bed')],
   },
   {
     id: 'toastCushion',
@@ -82,10 +82,10 @@ export const REST_KINDS: readonly FurnitureKind[] = [
   {
     id: 'beanbag',
     names: {
-      'zh-Hant': '懶骨頭',
-      'zh-Hans': '懒人沙发',
-      en: 'Beanbag',
-      ja: 'ビーズクッション',
+      'zh-Hant': '橘子懶骨頭',
+      'zh-Hans': '橘子懒人沙发',
+      en: 'Tangerine beanbag',
+      ja: 'みかんのビーズソファ',
     },
     price: 75,
     group: 'rest',

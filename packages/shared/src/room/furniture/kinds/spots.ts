@@ -7,7 +7,7 @@ export function on(x: number, lift: number, ...uses: SpotUse[]): Spot {
   return { place: 'on', x, lift, uses };
 }
 
-/** With the use `box`, the item's front must hide a peeking cat's body. */
+/** The item's front must hide the lowest 11 rows of a peeking cat. */
 export function inside(x: number, lift: number, ...uses: SpotUse[]): Spot {
   return { place: 'inside', x, lift, uses };
 }

@@ -6,13 +6,7 @@ import {
   getPixel,
   type PixelImage,
 } from '../../../pixels/image';
-import {
-  line,
-  polygon,
-  rect,
-  roundedRect,
-  type Vertex,
-} from '../../../pixels/shapes';
+import { line, polygon, rect, type Vertex } from '../../../pixels/shapes';
 
 type PixelTest = (x: number, y: number) => boolean;
 
@@ -107,6 +101,7 @@ function select({ left, top, right, bottom }: Bounds, test: PixelTest): Shape {
   return new Shape(left, top, mask);
 }
 
+/** Corners follow a circle, which looks softer on upholstery than a bevel. */
 export function box(
   x: number,
   y: number,
@@ -114,9 +109,12 @@ export function box(
   height: number,
   radius = 0
 ): Shape {
-  const mask = createImage(width, height);
-  roundedRect(mask, 0, 0, width, height, MARK, radius);
-  return new Shape(x, y, mask);
+  return symmetric(x, y, width, height, row => {
+    const rise = radius - Math.min(row, height - 1 - row);
+    return rise > 0
+      ? Math.ceil(radius - Math.sqrt(radius ** 2 - rise ** 2))
+      : 0;
+  });
 }
 
 /** A `plumpness` of 2 is an ellipse; more fills the corners, like a pillow. */
@@ -127,11 +125,23 @@ export function oval(
   height: number,
   plumpness = 2
 ): Shape {
-  const mask = createImage(width, height);
-  for (let row = 0; row < height; row++) {
+  return symmetric(x, y, width, height, row => {
     const rise = Math.abs((2 * row + 1) / height - 1);
     const reach = (1 - rise ** plumpness) ** (1 / plumpness);
-    const inset = Math.round((width / 2) * (1 - reach));
+    return Math.round((width / 2) * (1 - reach));
+  });
+}
+
+function symmetric(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  insetOf: (row: number) => number
+): Shape {
+  const mask = createImage(width, height);
+  for (let row = 0; row < height; row++) {
+    const inset = insetOf(row);
     rect(mask, inset, row, width - 2 * inset, 1, MARK);
   }
   return new Shape(x, y, mask);
