@@ -1,6 +1,7 @@
 // Aria, the Siamese who knows half of every song.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const ARIA: StreetCatKind = {
   look: {
     breedId: 'siamese',
     patternId: 'pointed',
-    colors: ['#fbebcf', '#4d2e38', '#4d2e38'],
-    markings: plainMarkings('#8ccbea'),
+    colors: [FUR.ivory, FUR.seal, FUR.white],
+    markings: plainMarkings(EYES.blue),
   },
   names: { 'zh-Hant': '歌后', 'zh-Hans': '小喇叭', en: 'Aria', ja: 'こぶし' },
   personality: {
@@ -23,7 +24,7 @@ export const ARIA: StreetCatKind = {
   habits: {
     'zh-Hant': '喜歡看窗外。',
     'zh-Hans': '喜欢看窗外。',
-    en: 'Loves looking out the window.',
+    en: 'Loves looking out of the window.',
     ja: '窓の外を見るのが好き。',
   },
   story: {

@@ -1,6 +1,7 @@
 // Button, the munchkin who keeps the park's lost things.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const BUTTON: StreetCatKind = {
   look: {
     breedId: 'munchkin',
     patternId: 'tabbyWhite',
-    colors: ['#fbebcf', '#f29b42', '#fffaf0'],
-    markings: plainMarkings('#8ccbea'),
+    colors: [FUR.cream, FUR.golden, FUR.white],
+    markings: plainMarkings(EYES.blue),
   },
   names: { 'zh-Hant': '鈕扣', 'zh-Hans': '板凳', en: 'Button', ja: 'ぼたん' },
   personality: {

@@ -1,6 +1,7 @@
 // Captain, the seafarer who has never been to sea.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,12 @@ export const CAPTAIN: StreetCatKind = {
   look: {
     breedId: 'maineCoon',
     patternId: 'tabbyWhite',
-    colors: ['#ba9768', '#4d2e38', '#fffaf0'],
-    markings: { ...plainMarkings('#72a35b'), tail: 'kinked', chest: '#fffaf0' },
+    colors: [FUR.cinnamon, FUR.seal, FUR.white],
+    markings: {
+      ...plainMarkings(EYES.green),
+      tail: 'kinked',
+      chest: FUR.white,
+    },
   },
   names: {
     'zh-Hant': '船長',

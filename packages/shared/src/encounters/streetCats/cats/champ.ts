@@ -1,6 +1,7 @@
 // Champ, the old fighter who loses to kittens.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,11 +11,11 @@ export const CHAMP: StreetCatKind = {
   look: {
     breedId: 'americanShorthair',
     patternId: 'classic',
-    colors: ['#a9a2b8', '#41354f', '#fffaf0'],
+    colors: [FUR.silver, FUR.smoke, FUR.white],
     markings: {
-      ...plainMarkings('#f29b42'),
+      ...plainMarkings(EYES.amber),
       notchedEar: 'right',
-      muzzle: '#fffaf0',
+      muzzle: FUR.white,
     },
   },
   names: {
@@ -53,7 +54,7 @@ export const CHAMP: StreetCatKind = {
     en: [
       'A big cat with a notched ear sits behind the gym. A hundred fights, they say, and no losses.',
       'You catch him being floored by a tiny kitten. He falls with great drama, and peeks.',
-      'There are four kittens behind the bins, all foundlings. Your treats have been going to them.',
+      'There are four kittens under the steps, all foundlings. Your treats have been going to them.',
       'The last kitten has been adopted. He stands holding a sardine, with no one to give it to.',
       '"Your turn," you say. He drops at your feet, out for the count, and is carried home.',
     ],

@@ -1,6 +1,7 @@
 // Comet, the Bengal of the rooftops.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const COMET: StreetCatKind = {
   look: {
     breedId: 'bengal',
     patternId: 'spotted',
-    colors: ['#ffc06a', '#4d2e38', '#fbebcf'],
-    markings: { ...plainMarkings('#72a35b'), tailTip: '#4d2e38' },
+    colors: [FUR.apricot, FUR.chocolate, FUR.white],
+    markings: { ...plainMarkings(EYES.green), tailTip: FUR.seal },
   },
   names: { 'zh-Hant': '流星', 'zh-Hans': '流星', en: 'Comet', ja: 'すばる' },
   personality: {

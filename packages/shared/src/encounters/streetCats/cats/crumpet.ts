@@ -1,6 +1,7 @@
 // Crumpet, the ginger who waits outside the bakery.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const CRUMPET: StreetCatKind = {
   look: {
     breedId: 'exotic',
     patternId: 'mackerel',
-    colors: ['#f29b42', '#d46f35', '#fbebcf'],
-    markings: plainMarkings('#d46f35'),
+    colors: [FUR.ginger, FUR.red, FUR.white],
+    markings: plainMarkings(EYES.copper),
   },
   names: { 'zh-Hant': '菠蘿', 'zh-Hans': '包子', en: 'Crumpet', ja: 'こっぺ' },
   personality: {
@@ -43,7 +44,7 @@ export const CRUMPET: StreetCatKind = {
     ],
     en: [
       'There is a very large loaf on the bakery step. The loaf yawns.',
-      'He knows when every batch is due. The street only lines up once he stands.',
+      'He knows when every batch is due. The street only queues up once he stands.',
       'A sign on the door: the baker has retired. He still comes to the cold step at six.',
       'The old baker stops by. "He never ate the bread, you know. He came for the good morning."',
       'You say good morning. He gets up and takes the longest walk of his life, to your home.',

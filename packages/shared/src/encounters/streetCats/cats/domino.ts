@@ -1,6 +1,7 @@
 // Domino, the cow cat who runs on the school track.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const DOMINO: StreetCatKind = {
   look: {
     breedId: 'mixed',
     patternId: 'cow',
-    colors: ['#fffaf0', '#41354f', '#41354f'],
-    markings: { ...plainMarkings('#f29b42'), tailTip: '#41354f' },
+    colors: [FUR.white, FUR.black, FUR.white],
+    markings: { ...plainMarkings(EYES.amber), tailTip: FUR.white },
   },
   names: {
     'zh-Hant': '第五棒',
@@ -51,7 +52,7 @@ export const DOMINO: StreetCatKind = {
       'He joins every relay practice. Nobody has ever passed him the baton. He runs anyway.',
       'He never finishes. The others have someone waiting at the line; he veers off at the bend.',
       'You crouch behind the line with your arms out. He stares, then hits you at full speed.',
-      'His victory lap goes out the gate, down two streets and all the way home with you.',
+      'His victory lap goes out of the gate, down two streets and all the way home with you.',
     ],
     ja: [
       '白黒の何かが校庭を駆けぬけた。三秒後、反対から駆けもどってきた。',
@@ -64,7 +65,7 @@ export const DOMINO: StreetCatKind = {
   fedLine: {
     'zh-Hant': '補給完成！再跑一圈！',
     'zh-Hans': '能量加满！再来一圈！',
-    en: 'Refueled! One more lap!',
+    en: 'Refuelled! One more lap!',
     ja: '給水よし！もう一周！',
   },
   pettedLine: {

@@ -1,6 +1,7 @@
 // Footnote, the blue cat who sleeps on unfinished books.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const FOOTNOTE: StreetCatKind = {
   look: {
     breedId: 'russianBlue',
     patternId: 'solid',
-    colors: ['#7f7596', '#7f7596', '#7f7596'],
-    markings: plainMarkings('#72a35b'),
+    colors: [FUR.blue, FUR.smoke, FUR.white],
+    markings: plainMarkings(EYES.green),
   },
   names: { 'zh-Hant': '書籤', 'zh-Hans': '书签', en: 'Footnote', ja: 'しおり' },
   personality: {
@@ -42,7 +43,7 @@ export const FOOTNOTE: StreetCatKind = {
       '收摊了，还剩三章。你买下那本书，书签也夹带着回了家。',
     ],
     en: [
-      "A gray cat sleeps on the bookshop's bargain table. The book you want is under her.",
+      "A grey cat sleeps on the bookshop's bargain table. The book you want is under her.",
       'She only sleeps on books that nobody finished. The owner says she has never been wrong.',
       "An old man used to read to her. When he moved to his daughter's, they were on page 200.",
       'She shifts one paw off the cover. You find page 201 and begin, quietly.',

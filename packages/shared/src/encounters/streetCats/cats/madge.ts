@@ -1,6 +1,7 @@
 // Madge, the tortoiseshell who runs the market.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const MADGE: StreetCatKind = {
   look: {
     breedId: 'mixed',
     patternId: 'tortoiseshell',
-    colors: ['#41354f', '#f29b42', '#d46f35'],
-    markings: { ...plainMarkings('#f29b42'), tail: 'kinked' },
+    colors: [FUR.black, FUR.red, FUR.white],
+    markings: { ...plainMarkings(EYES.amber), tail: 'kinked' },
   },
   names: { 'zh-Hant': '里長', 'zh-Hans': '主任', en: 'Madge', ja: 'おかみ' },
   personality: {

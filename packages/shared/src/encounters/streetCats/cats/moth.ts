@@ -1,6 +1,7 @@
 // Moth, the odd-eyed white cat said to grant wishes.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -8,10 +9,10 @@ export const MOTH: StreetCatKind = {
   id: 16,
   rarity: 'rare',
   look: {
-    breedId: 'persian',
+    breedId: 'norwegianForest',
     patternId: 'solid',
-    colors: ['#fffaf0', '#fffaf0', '#fffaf0'],
-    markings: { ...plainMarkings('#8ccbea'), rightEye: '#f29b42' },
+    colors: [FUR.white, FUR.ivory, FUR.white],
+    markings: { ...plainMarkings(EYES.blue), rightEye: EYES.amber },
   },
   names: { 'zh-Hant': '月光', 'zh-Hans': '汤圆', en: 'Moth', ja: 'おぼろ' },
   personality: {
@@ -65,7 +66,7 @@ export const MOTH: StreetCatKind = {
   pettedLine: {
     'zh-Hant': '不許願嗎？只是想摸我？',
     'zh-Hans': '不许愿吗？就只是摸摸我？',
-    en: 'No wish? You only wanted to pet me?',
+    en: 'No wish? You just wanted to pet me?',
     ja: 'お願いは？なでたかっただけ？',
   },
   fedAnimation: 'groom',

@@ -1,6 +1,7 @@
 // Oddsock, the laundromat's cat with three white socks.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,13 +11,13 @@ export const ODDSOCK: StreetCatKind = {
   look: {
     breedId: 'scottishFold',
     patternId: 'solid',
-    colors: ['#a9a2b8', '#a9a2b8', '#fffaf0'],
+    colors: [FUR.grey, FUR.blue, FUR.white],
     markings: {
-      ...plainMarkings('#d46f35'),
-      frontLeftPaw: '#fffaf0',
-      frontRightPaw: '#fffaf0',
-      backLeftPaw: '#fffaf0',
-      chest: '#fffaf0',
+      ...plainMarkings(EYES.copper),
+      frontLeftPaw: FUR.white,
+      frontRightPaw: FUR.white,
+      backLeftPaw: FUR.white,
+      chest: FUR.white,
     },
   },
   names: { 'zh-Hant': '三隻襪', 'zh-Hans': '棉袜', en: 'Oddsock', ja: 'たび' },
@@ -48,7 +49,7 @@ export const ODDSOCK: StreetCatKind = {
       '不成对，也能凑一双。她坐进你的洗衣篮，热乎乎地回了家。',
     ],
     en: [
-      'An unclaimed gray sweater lies on a dryer at the laundromat. The sweater is snoring.',
+      'An unclaimed grey sweater lies on a dryer at the laundromat. The sweater is snoring.',
       'She has three white socks. She checks every load that comes out for the fourth.',
       'Each night she kneads the strays in the lost sock basket, so that none of them gets cold.',
       "You sit down, and your socks don't match. She looks a long time, then puts a paw on one.",

@@ -1,6 +1,7 @@
 // Parcel, the tuxedo who was never delivered.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const PARCEL: StreetCatKind = {
   look: {
     breedId: 'mixed',
     patternId: 'tuxedo',
-    colors: ['#41354f', '#fffaf0', '#fffaf0'],
-    markings: plainMarkings('#ffe391'),
+    colors: [FUR.black, FUR.white, FUR.white],
+    markings: plainMarkings(EYES.green),
   },
   names: { 'zh-Hant': '掛號', 'zh-Hans': '到付', en: 'Parcel', ja: 'こづつみ' },
   personality: {

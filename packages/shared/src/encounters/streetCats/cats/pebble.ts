@@ -1,6 +1,7 @@
 // Pebble, the shy tabby whom nobody has seen whole.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const PEBBLE: StreetCatKind = {
   look: {
     breedId: 'mixed',
     patternId: 'mackerel',
-    colors: ['#ba9768', '#4d2e38', '#fbebcf'],
-    markings: { ...plainMarkings('#72a35b'), notchedEar: 'left' },
+    colors: [FUR.sand, FUR.chocolate, FUR.white],
+    markings: { ...plainMarkings(EYES.green), notchedEar: 'left' },
   },
   names: {
     'zh-Hant': '小石頭',

@@ -1,6 +1,7 @@
 // Poppy, the florist's pot-pushing calico.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const POPPY: StreetCatKind = {
   look: {
     breedId: 'mixed',
     patternId: 'calico',
-    colors: ['#fffaf0', '#f29b42', '#41354f'],
-    markings: plainMarkings('#72a35b'),
+    colors: [FUR.white, FUR.ginger, FUR.smoke],
+    markings: plainMarkings(EYES.green),
   },
   names: { 'zh-Hant': '小花', 'zh-Hans': '花卷', en: 'Poppy', ja: 'つぼみ' },
   personality: {
@@ -53,7 +54,7 @@ export const POPPY: StreetCatKind = {
       '店の黒板には正の字。今月は十一個。一ダースをねらっているらしい。',
       '落とすのは、ため息をつく人が通るときだけ。みんな驚いて、それから笑う。',
       '今日はあなたが少し疲れていた。ぽとん。頭の上に、ひなぎくが一輪。',
-      '店主が割れない鉢の猫草をくれた。「おまけに猫がつくの。連れて帰って」',
+      '店主が割れない鉢の猫草をくれた。「おまけに猫がつくの。おうちに連れて帰って」',
     ],
   },
   fedLine: {

@@ -1,6 +1,7 @@
 // Ticket, the bobtail who minds the station.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const TICKET: StreetCatKind = {
   look: {
     breedId: 'japaneseBobtail',
     patternId: 'van',
-    colors: ['#fffaf0', '#f29b42', '#f29b42'],
-    markings: { ...plainMarkings('#f29b42'), tail: 'short' },
+    colors: [FUR.white, FUR.ginger, FUR.white],
+    markings: { ...plainMarkings(EYES.amber), tail: 'short' },
   },
   names: {
     'zh-Hant': '站長',
@@ -28,7 +29,7 @@ export const TICKET: StreetCatKind = {
   habits: {
     'zh-Hant': '喜歡看窗外，也喜歡沙發。',
     'zh-Hans': '喜欢看窗外，也喜欢沙发。',
-    en: 'Loves looking out the window. Loves the sofa.',
+    en: 'Loves looking out of the window. Loves the sofa.',
     ja: '窓の外を見るのが好き。ソファも好き。',
   },
   story: {

@@ -1,6 +1,7 @@
 // Wick, the black cat who walks people through the dark.
 
-import { plainMarkings } from '../plainMarkings';
+import { FUR } from '../../../cats/art/furColors';
+import { EYES, plainMarkings } from '../markings';
 import { signatureOf } from '../signature';
 import type { StreetCatKind } from '../types';
 
@@ -10,8 +11,8 @@ export const WICK: StreetCatKind = {
   look: {
     breedId: 'mixed',
     patternId: 'solid',
-    colors: ['#41354f', '#41354f', '#41354f'],
-    markings: plainMarkings('#ffe391'),
+    colors: [FUR.black, FUR.smoke, FUR.white],
+    markings: plainMarkings(EYES.yellow),
   },
   names: { 'zh-Hant': '仙草', 'zh-Hans': '煤球', en: 'Wick', ja: 'くろまめ' },
   personality: {

@@ -46,7 +46,7 @@ export const EN_INTEREST_LINES: InterestLines = {
     doing: [
       'Shh. My show is on.',
       'That pigeon is back. Ek-ek-ek.',
-      'The neighbors are up to something.',
+      'The neighbours are up to something.',
       'These nose prints are my notes.',
     ],
     likes: [
@@ -96,7 +96,7 @@ export const EN_INTEREST_LINES: InterestLines = {
     ],
     likes: [
       "It's my sofa, but you're welcome on it.",
-      'The sofa is nearly my color now.',
+      'The sofa is nearly my colour now.',
     ],
     dislikes: [
       'That sofa swallows things. Not me.',
@@ -139,7 +139,7 @@ export const EN_INTEREST_LINES: InterestLines = {
       "There's a wobbly cat in here.",
       "Still wet. I'll check again.",
     ],
-    likes: ['A dripping tap is great theater.', 'I may be part otter.'],
+    likes: ['A dripping tap is great theatre.', 'I may be part otter.'],
     dislikes: ['I am dry clean only.', 'Water knows what it did.'],
   },
   plant: {

@@ -40,7 +40,7 @@ export const EN_MOMENT_LINES: MomentLines = {
       'I knew those footsteps were yours.',
       'Hello! Hold still for the sniffing.',
       'Oh good, now the room is complete.',
-      'Welcome. I kept everything cozy.',
+      'Welcome. I kept everything cosy.',
     ],
     idle: [
       "I'm between projects.",
@@ -54,7 +54,7 @@ export const EN_MOMENT_LINES: MomentLines = {
     calm: [
       "Nothing's happening. I love that.",
       'All quiet from nose to tail.',
-      'An ordinary day. My favorite kind.',
+      'An ordinary day. My favourite kind.',
       "I'd rate today a solid slow blink.",
       'Feeling about medium cat.',
     ],
@@ -81,7 +81,7 @@ export const EN_MOMENT_LINES: MomentLines = {
       'My coat is exactly right today.',
     ],
     hot: [
-      'Does this coat have a zipper?',
+      'Does this coat have a zip?',
       "I've reached my melting point.",
       'This tile is used up. Next tile.',
       "Today's shape is: long.",
@@ -175,7 +175,7 @@ export const EN_MOMENT_LINES: MomentLines = {
     'Say my name. My ears still turn.',
     'Clouds are fine, but I like it here.',
     'Found a hair on your coat? Hello.',
-    'Being your cat is my favorite thing.',
+    'Being your cat is my favourite thing.',
     'I tried to catch my halo. Twice.',
     'See you in your dream. Usual spot.',
     'When you laugh, my halo glows.',

@@ -32,7 +32,7 @@ export const EN_TRAIT_LINES: TraitLines = {
   affection: {
     high: [
       "Wherever you're going, me too.",
-      "You're my favorite place.",
+      "You're my favourite place.",
       'Closer. No, closer than that.',
       'I put fur on you so everyone knows.',
       'Is that lap spoken for?',
@@ -78,7 +78,7 @@ export const EN_TRAIT_LINES: TraitLines = {
       'I came out a whole whisker today.',
       "It's less scary when you're around.",
       "I'm not hiding. I'm being a shadow.",
-      'My own tail snuck up on me.',
+      'My own tail crept up on me.',
     ],
   },
   mischief: {
@@ -86,7 +86,7 @@ export const EN_TRAIT_LINES: TraitLines = {
       'Whatever you heard, it was the wind.',
       "Don't count your socks.",
       "I have an idea. You'll hear it shortly.",
-      'This is my innocent face. I practiced.',
+      'This is my innocent face. I practised.',
       'The toilet paper had it coming.',
       'No witnesses. Well, one. Hello.',
       'I sent an email for you. It says jjjjj.',
@@ -110,7 +110,7 @@ export const EN_TRAIT_LINES: TraitLines = {
   appetite: {
     high: [
       'I can hear a can open in the next town.',
-      'My favorite flavor is more.',
+      'My favourite flavour is more.',
       "I'm not round. I'm well stocked.",
       "I never met a fish I didn't like.",
       'I dreamed it rained sardines.',
@@ -123,7 +123,7 @@ export const EN_TRAIT_LINES: TraitLines = {
     low: [
       'I sniffed it. That counts as dining.',
       'Three bites. What a banquet.',
-      'I liked that flavor last Tuesday.',
+      'I liked that flavour last Tuesday.',
       'My compliments to the chef. No, thanks.',
       "I'll just have the sauce.",
       'This kibble is the wrong shape.',
