@@ -1,6 +1,7 @@
 // What a cat's speech depends on, whether it is canned or comes from a model.
 
 import type { DayPart, Interest, Personality } from '../personality/types';
+import type { Temperature } from '../room/ambience';
 import type { Language } from '../text/language';
 
 export type SpeechActivity =
@@ -12,7 +13,7 @@ export interface SpeechContext {
   activity: SpeechActivity;
   /** 0 to 100. */
   mood: number;
-  temperature: 'cold' | 'mild' | 'hot';
+  temperature: Temperature;
   dayPart: DayPart;
   stepsToday: number;
   justWalked: boolean;

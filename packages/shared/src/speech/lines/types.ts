@@ -2,7 +2,8 @@
 // only: one that named a box anywhere else could reach a cat that hates boxes.
 
 import type { DayPart, Interest, Level, Trait } from '../../personality/types';
-import type { SpeechActivity, SpeechContext } from '../types';
+import type { Temperature } from '../../room/ambience';
+import type { SpeechActivity } from '../types';
 
 export type Lines = readonly string[];
 
@@ -20,7 +21,7 @@ export interface MomentLines {
   activity: Record<Exclude<SpeechActivity, Interest>, Lines>;
   /** No cat is ever sad, so calm is as low as speech goes. */
   mood: Record<'calm' | 'happy', Lines>;
-  temperature: Record<SpeechContext['temperature'], Lines>;
+  temperature: Record<Temperature, Lines>;
   dayPart: Record<DayPart, Lines>;
   /** For a cat that is written to be active at this time of day. */
   liveliest: Record<DayPart, Lines>;

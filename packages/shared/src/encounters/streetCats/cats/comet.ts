@@ -19,7 +19,7 @@ export const COMET: StreetCatKind = {
     'zh-Hant': '活潑又獨立。',
     'zh-Hans': '活泼，很独立。',
     en: 'Energetic and independent.',
-    ja: '活発で、ツンデレ。',
+    ja: '活発で、クール。',
   },
   habits: {
     'zh-Hant': '喜歡高處，也喜歡暴衝。',

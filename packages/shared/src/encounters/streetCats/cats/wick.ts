@@ -22,9 +22,9 @@ export const WICK: StreetCatKind = {
     ja: '甘えん坊で、無口。',
   },
   habits: {
-    'zh-Hant': '喜歡被摸。晚上很有精神。',
-    'zh-Hans': '喜欢被摸。夜里很精神。',
-    en: 'Loves being petted. Active at night.',
+    'zh-Hant': '喜歡被摸。是個夜貓子。',
+    'zh-Hans': '喜欢被摸。是个夜猫子。',
+    en: 'Loves being petted. A night owl.',
     ja: 'なでられるのが好き。夜行性。',
   },
   story: {
