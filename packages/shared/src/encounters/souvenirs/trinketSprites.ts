@@ -107,16 +107,17 @@ export const TRINKET_SPRITES: Readonly<Record<string, Sprite>> = {
     `,
   },
   trainTicket: {
-    edge: wood[1],
+    edge: teal[0],
     grid: `
-      MMMMMMMMMjMMMM
-      MLBBBBBLLLLrrL
-      MLBGBGBLLjLLLL
-      .LBBBBBLLLLhh.
-      .LBeBeBLLjLLL.
-      MLBBBBBLLLLhhL
-      MLhLLLhLLjLLLL
-      KKKKKKKKKKKKKK
+      EEEEEEEEEEEEEE
+      EeeeeeeeeeeeeD
+      EeBeeeBBBBeeeD
+      .eBeeeBeeBere.
+      .eBBBBBBBBeee.
+      EeBBBBBBBBereD
+      EeeqqeeqqeeeeD
+      EeeeeeeeeeeeeD
+      DDDDDDDDDDDDDD
     `,
   },
   capsuleToy: {

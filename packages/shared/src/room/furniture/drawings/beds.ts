@@ -135,10 +135,10 @@ export const futon: Drawing = {
     paint.fill(path('3,28 20,28'), cream[1]);
     paint.darken(box(5, 9, 12, 17, 3));
     const pillow = oval(4, 7, 11, 17, 4);
-    paint.solid(pillow, MINT, 2);
+    paint.solid(pillow, HONEY, 2);
     paint.lighten(pillow.where((_, y) => y === 10 || y === 19));
     const quilt = box(20, 2, 43, 27, 3);
-    paint.solid(quilt, CORAL, 4);
+    paint.solid(quilt, [teal[0], teal[2], teal[3], teal[4]], 4);
     paint.lighten(
       box(26, 3, 36, 22).where(
         (x, y) => (x + y) % 12 === 0 || (x - y) % 12 === 0

@@ -5,15 +5,17 @@ import { BAMBOO, CORAL, HONEY, INDIGO, OAK, PINE } from '../painting/materials';
 import type { Drawing } from '../painting/painter';
 import type { Sprite } from '../painting/paletteGrid';
 import { area, box, dots, oval, path } from '../painting/shape';
-import { STEAM, TANGERINE } from './ornaments';
+import { TANGERINE } from './ornaments';
 import { cubby } from './parts';
 
 const { amber, cream, leaf, straw, teal, wood } = PALETTE;
 
 const FISH_STAMP = `
-  .gg.g.g..g
-  g.gggggggg
-  .gg.g.g..g
+  ..gggg...g
+  .gggggg.gg
+  ggigggggg.
+  .gggggg.gg
+  ..gggg...g
 `;
 
 const SHIPPING_LABEL = `
@@ -65,17 +67,17 @@ const DUMPLING: Sprite = {
 export const cardboardBox: Drawing = {
   height: 24,
   draw(paint) {
-    paint.shadow(box(4, 14, 29, 12, 2));
+    paint.shadow(box(4, 14, 30, 12, 2));
     paint.solid(area('5,0 27,0 29,4 3,4'), PINE);
-    paint.solid(box(3, 4, 26, 7), [wood[1], wood[2], wood[2], wood[1]]);
+    paint.solid(box(2, 4, 28, 7), [wood[1], wood[2], wood[2], wood[1]]);
     paint.fill(area('3,4 7,7 29,7 29,11 3,11'), wood[1]);
-    paint.solid(area('-2,2 3,4 3,11 -2,7'), PINE);
-    paint.solid(area('34,2 29,4 29,11 34,7'), OAK);
-    paint.solid(box(3, 11, 26, 12), [wood[0], wood[3], wood[4], cream[2]]);
-    paint.fill(box(14, 11, 4, 4).plus(dots('14,15 16,15')), cream[3]);
+    paint.solid(area('-2,2 2,4 2,11 -2,7'), PINE);
+    paint.solid(area('34,2 30,4 30,11 34,7'), OAK);
+    paint.solid(box(2, 11, 28, 12), [wood[0], wood[2], wood[3], wood[4]]);
+    paint.fill(box(14, 11, 4, 4).plus(dots('14,15 16,15')), cream[2]);
     paint.fill(box(14, 0, 4, 3), cream[3]);
-    paint.grid(5, 18, FISH_STAMP);
-    paint.grid(20, 17, SHIPPING_LABEL);
+    paint.grid(4, 16, FISH_STAMP);
+    paint.grid(21, 17, SHIPPING_LABEL);
   },
   front: () => box(0, 10, 32, 14),
 };
@@ -125,8 +127,6 @@ export const bambooSteamer: Drawing = {
     paint.fill(steamerMouth().within(steamerMouth().moved(0, 3)), leaf[3]);
     for (const x of [7, 17]) paint.sprite(x, 6, DUMPLING);
     paint.grid(14, 18, LUCKY_SEAL);
-    paint.grid(9, -3, STEAM);
-    paint.grid(20, -4, STEAM);
   },
   front: () => box(0, 11, 32, 16).minus(steamerMouth()),
 };

@@ -7,6 +7,8 @@ import {
   HONEY,
   INDIGO,
   IVORY,
+  LINEN,
+  MINT,
   OAK,
   PINE,
   WALNUT,
@@ -14,9 +16,9 @@ import {
 import type { Drawing, Painter } from '../painting/painter';
 import type { Sprite } from '../painting/paletteGrid';
 import { area, box, dots, oval, path } from '../painting/shape';
-import { books, cubby, wicker } from './parts';
+import { books, cubby, gingham, wicker } from './parts';
 
-const { amber, cream, leaf, wood } = PALETTE;
+const { cream, leaf, sky, teal, wood } = PALETTE;
 
 const LUCKY_CAT: Sprite = {
   edge: wood[0],
@@ -65,10 +67,9 @@ const KOKESHI: Sprite = {
   `,
 };
 
-const IRON_PULL = `
-  .121.
-  11111
-  .j.j.
+const BRASS_PULL = `
+  fonnf
+  .fff.
 `;
 
 function drawer(
@@ -82,7 +83,7 @@ function drawer(
   paint.grid(
     x + Math.floor((width - 5) / 2),
     y + Math.floor((height - 2) / 2),
-    IRON_PULL
+    BRASS_PULL
   );
 }
 
@@ -162,7 +163,7 @@ export const windowBench: Drawing = {
   height: 42,
   draw(paint) {
     paint.shadow(box(3, 30, 64, 14, 2));
-    for (let x = 7; x < 58; x += 6) paint.solid(box(x, 5, 2, 10), IVORY);
+    for (let x = 8; x < 58; x += 9) paint.solid(box(x, 5, 3, 10), LINEN);
     paint.solid(box(2, 2, 60, 3), IVORY);
     for (const x of [1, 60]) paint.solid(box(x, 1, 3, 24), IVORY);
     paint.solid(box(1, 22, 62, 19), IVORY);
@@ -173,10 +174,10 @@ export const windowBench: Drawing = {
     books(paint, 25, 37, [7, 6, 7, 7]);
     paint.darken(box(1, 26, 62, 1));
     for (const x of [3, 33]) {
-      paint.solid(box(x, 13, 28, 12, 2), HONEY, 3);
-      const buttons = dots('7,17 14,17 21,17').moved(x, 0);
-      paint.fill(buttons, amber[1]);
-      paint.fill(buttons.moved(0, 1), amber[4]);
+      const cushion = box(x, 13, 28, 12, 1);
+      paint.fill(cushion.grown(), teal[1]);
+      gingham(paint, cushion, sky[1], sky[0]);
+      paint.face(box(x, 22, 28, 3), MINT);
     }
   },
 };

@@ -50,11 +50,11 @@ const WATER_BOWL: Sprite = {
 const SEA_BREAM: Sprite = {
   edge: rose[0],
   grid: `
-    ....rrr.....
-    ..srrrrrr..r
-    .s0srsrsrrrr
-    ttttstssr.rq
-    ..eeett....q
+    ...srrr....r
+    .ssrrrrr..rr
+    se0srsrsrrr.
+    tttstssr..rq
+    ..eettt....q
   `,
 };
 
@@ -104,7 +104,7 @@ export const fishDish: Drawing = {
     paint.fill(path('4,13 11,13'), amber[3]);
     paint.solid(oval(-1, 4, 18, 7, 2.4), CHINA);
     if (empty) paint.grid(2, 6, FISH_BONES);
-    else paint.sprite(2, 3, SEA_BREAM);
+    else paint.sprite(2, 1, SEA_BREAM);
   },
 };
 

@@ -127,7 +127,7 @@ export const radiator: Drawing = {
       paint.fill(box(x + 2, 13, 1, 12), ink[4]);
     }
     paint.solid(box(32, 9, 1, 6), CORAL);
-    paint.sprite(7, 7, DRYING_SOCK);
+    paint.sprite(6, 3, DRYING_SOCK);
     for (const x of [6, 14, 22])
       paint.fill(path('1,-5 0,-4 0,-3 1,-2 1,-1 0,0').moved(x, 0), rose[2]);
   },

@@ -89,13 +89,11 @@ export const armchair: Drawing = {
       box(11, 44, 27, 1).where(x => x % 3 === 0),
       amber[3]
     );
-    paint.solid(
-      box(9, 26, 30, 15, 2),
-      [leaf[0], cream[1], cream[3], cream[2]],
-      4
-    );
-    paint.fill(box(10, 27, 28, 1), cream[2]);
-    paint.fill(box(10, 36, 28, 1), cream[4]);
+    const cushion = box(10, 26, 28, 15, 2);
+    paint.solid(cushion, [leaf[0], cream[1], cream[3], cream[2]], 4);
+    paint.fill(box(12, 36, 24, 1), cream[4]);
+    paint.fill(dots('15,29 23,29 31,29 19,33 27,33').grown(), rose[3]);
+    paint.fill(dots('15,29 23,29 31,29 19,33 27,33'), amber[3]);
     for (const x of [1, 38]) {
       paint.solid(box(x + 1, 28, 7, 19, 2), GREEN, 2);
       paint.solid(box(x, 20, 9, 16, 3), GREEN, 2);

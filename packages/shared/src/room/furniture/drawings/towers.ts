@@ -2,10 +2,8 @@
 
 import { PALETTE } from '../../../pixels/palette';
 import {
-  CORAL,
   GREEN,
   HONEY,
-  LINEN,
   MINT,
   OAK,
   ORANGE,
@@ -20,7 +18,7 @@ import { area, box, dots, oval, path } from '../painting/shape';
 import { BLOSSOM } from './ornaments';
 import { ball, sisalPost } from './parts';
 
-const { cream, leaf, rose, teal, wood } = PALETTE;
+const { amber, cream, leaf, rose, teal, wood } = PALETTE;
 
 const BLUEBIRD: Sprite = {
   edge: teal[0],
@@ -43,6 +41,13 @@ const CACTUS_FLOWER: Sprite = {
   `,
 };
 
+const STITCHED_PAW = `
+  ..e.e..
+  e.....e
+  ..eee..
+  .eeeee.
+`;
+
 /** A round wooden platform under a cushion. */
 function deck(
   paint: Painter,
@@ -53,6 +58,7 @@ function deck(
 ): void {
   paint.solid(oval(x, y + 3, width, 10, 3), PINE);
   paint.solid(oval(x, y, width, 10, 3), cushion, 2);
+  paint.grid(x + Math.floor(width / 2) - 3, y + 2, STITCHED_PAW);
 }
 
 export const catTree: Drawing = {
@@ -65,16 +71,16 @@ export const catTree: Drawing = {
       3
     );
     paint.darken(oval(34, 53, 11, 5).plus(box(7, 55, 22, 4)));
-    sisalPost(paint, 36, 40, 6, 15);
+    sisalPost(paint, 36, 32, 6, 23);
     paint.solid(box(4, 37, 22, 20, 2), [wood[2], cream[2], cream[3], cream[4]]);
-    paint.solid(box(4, 33, 22, 7, 2), PINK);
-    const door = oval(9, 43, 12, 12);
+    paint.solid(box(4, 33, 22, 7, 2), MINT);
+    const door = oval(9, 43, 12, 12).plus(box(9, 49, 12, 6));
     paint.fill(door.grown(), cream[1]);
     paint.fill(door, wood[0]);
-    paint.face(door.within(oval(8, 51, 14, 8)), CORAL);
+    paint.face(door.within(box(8, 52, 14, 4)), MINT);
     sisalPost(paint, 11, 12, 6, 24);
     paint.darken(box(11, 14, 6, 3));
-    deck(paint, 27, 31, 22, PINK);
+    deck(paint, 26, 23, 23, PINK);
     paint.fill(path('3,13 3,21'), wood[1]);
     ball(paint, 1, 22, HONEY);
     deck(paint, -1, 1, 30, PINK);
@@ -124,9 +130,9 @@ export const blossomTree: Drawing = {
     dots('20,1 6,6 34,6 20,11 0,19 40,18').forEach((x, y) =>
       blossomCloud(paint, x, y)
     );
-    deck(paint, 17, 23, 30, LINEN);
-    deck(paint, 41, 50, 24, PINK);
-    deck(paint, 0, 62, 24, PINK);
+    deck(paint, 17, 23, 30, GREEN);
+    deck(paint, 41, 50, 24, GREEN);
+    deck(paint, 0, 62, 24, GREEN);
     paint.fill(path('59,64 59,69'), wood[1]);
     ball(paint, 57, 70, HONEY);
     const petals = dots('9,85 16,88 19,84 47,87 53,84 42,83');
@@ -147,7 +153,7 @@ export const windowPerch: Drawing = {
     const sling = oval(0, -2, 32, 36, 2.6)
       .minus(oval(0, 8, 32, 11))
       .where((_, y) => y > 13);
-    paint.solid(sling, MINT, 2);
+    paint.solid(sling, HONEY, 2);
     paint.fill(
       sling.where(x => x % 6 < 2),
       cream[3]
@@ -156,12 +162,12 @@ export const windowPerch: Drawing = {
     const hollow = oval(1, 3, 30, 24, 2.8);
     const farSide = sling.within(hollow);
     paint.fill(sling.within(hollow.moved(0, 1)), cream[4]);
-    paint.fill(farSide, cream[1]);
+    paint.fill(farSide, cream[2]);
     paint.fill(
       farSide.where(x => x % 6 > 1),
-      teal[2]
+      amber[2]
     );
-    paint.fill(farSide.minus(hollow.moved(0, -1)), teal[1]);
+    paint.fill(farSide.minus(hollow.moved(0, -1)), amber[1]);
     paint.solid(box(-2, 10, 4, 3), OAK);
     paint.sprite(28, 6, BLUEBIRD);
   },
@@ -186,7 +192,7 @@ export const cactusScratcher: Drawing = {
   height: 43,
   draw(paint) {
     paint.shadow(oval(2, 37, 18, 8));
-    const cactus = box(4, 4, 8, 33, 3)
+    const cactus = box(4, 4, 8, 32, 3)
       .plus(box(-3, 14, 5, 11, 2))
       .plus(box(-2, 21, 8, 4, 1))
       .plus(box(14, 9, 5, 11, 2))

@@ -35,10 +35,10 @@ const MOUSE: Sprite = {
 const WINDING_KEY: Sprite = {
   edge: amber[0],
   grid: `
-    oon.oon
-    o.nnn.m
-    nmmnmmm
-    ...n...
+    on...on
+    onnnnnm
+    nm.m.mm
+    ...m...
     ...m...
   `,
 };

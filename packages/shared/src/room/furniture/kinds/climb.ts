@@ -19,7 +19,7 @@ export const CLIMB_KINDS: readonly FurnitureKind[] = [
     rows: 1,
     spots: [
       on(14, 55, 'tree'),
-      on(38, 25, 'tree'),
+      on(39, 33, 'tree'),
       ...eitherSide(3, 'scratcher'),
     ],
   },

@@ -64,6 +64,7 @@ export const DECOR_KINDS: readonly FurnitureKind[] = [
     columns: 2,
     rows: 2,
     spots: [],
+    light: { x: 29, lift: 13, radius: 16 },
   },
   {
     id: 'fishGarland',

@@ -37,10 +37,10 @@ export const PLAY_KINDS: readonly FurnitureKind[] = [
   {
     id: 'bambooSteamer',
     names: {
-      'zh-Hant': '小籠包蒸籠',
-      'zh-Hans': '小笼包蒸笼',
-      en: 'Bamboo steamer',
-      ja: 'せいろ',
+      'zh-Hant': '小籠包貓窩',
+      'zh-Hans': '小笼包猫窝',
+      en: 'Dumpling basket',
+      ja: 'せいろ型ベッド',
     },
     price: 80,
     group: 'play',

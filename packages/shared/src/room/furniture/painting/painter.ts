@@ -15,7 +15,7 @@ import { paletteGrid, spriteImage, type Sprite } from './paletteGrid';
 import type { Shape } from './shape';
 
 /** Translucent, so it suits any floor, rug or wall. */
-export const CONTACT_SHADOW = `${PALETTE.ink[0]}38`;
+export const CONTACT_SHADOW = `${PALETTE.ink[0]}40`;
 
 /**
  * How one item is painted. x runs from the footprint's left edge, and y runs
