@@ -41,7 +41,7 @@ export function drawSky(ambience: Ambience): PixelImage {
 export function drawClouds(ambience: Ambience): PixelImage {
   const paint = new Painter({ ...TILE, height: 40 });
   steps(4, TILE.width - 40, 54).forEach((x, index) => {
-    const y = cycle([15, 22, 32, 17, 27], index);
+    const y = cycle([15, 22, 32, 17, 27, 26, 13], index);
     paintCloud(paint, x, y, cycle([24, 38, 22, 34], index), ambience);
   });
   return finished(paint, ambience);

@@ -10,7 +10,6 @@ import {
   lampColor,
   legendOf,
   material,
-  PINE,
   STEEL,
   TEAL,
   type Material,
@@ -22,7 +21,8 @@ import {
   type Clump,
 } from '../room/scenery/outdoors/foliage';
 import { cycle, droop, steps, type Painter } from '../room/scenery/painter';
-import { paintPotPlant, paintSnow } from './shops/parts';
+import { paintSeasonalProp } from './seasonalProps';
+import { paintSnow } from './shops/parts';
 
 const { amber, cream, ink, leaf, rose, sky, teal, wood } = PALETTE;
 
@@ -143,14 +143,14 @@ export function paintGarden(paint: Painter, ambience: Ambience): void {
   paint.block(-1, -24, 66, 4, IRON);
   paintSnow(paint.from(0, -24), 64, ambience);
   paintLanternString(paint.from(0, -38), ambience);
-  paint.grid(4, -15, POST_BOX, {
+  paint.grid(2, -15, POST_BOX, {
     ...legendOf(VERMILION),
     k: ink[0],
     w: cream[4],
     g: ink[3],
   });
-  paintBench(paint.from(20, 4));
-  paintPotPlant(paint.from(50, 4), PINE, rose[3], ambience);
+  paintBench(paint.from(16, 4));
+  paintSeasonalProp(paint.from(41, 4), ambience);
 }
 
 function paintDrinksMachine(paint: Painter, ambience: Ambience): void {

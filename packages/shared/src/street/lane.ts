@@ -29,7 +29,7 @@ const SHOPS = [
   { x: 324, paintPlot: paintBakery },
 ];
 /** The top of the awnings. At night everything under it is lit. */
-const SHOPFRONT_TOP = PAVEMENT_Y - 43;
+const SHOPFRONT_TOP = PAVEMENT_Y - 39;
 
 /** The middle and reach of each patch of light at night. */
 const GLOWS = [
@@ -112,7 +112,7 @@ function drawShops(ambience: Ambience): PixelImage {
   const isNight = ambience.light === 'night';
   const light = new LightMap(
     TILE,
-    isNight ? TONES.furnitureDark : TONES[ambience.light]
+    isNight ? TONES.starlit : TONES[ambience.light]
   );
   for (const y of lightsAreOn(ambience)
     ? steps(SHOPFRONT_TOP, TILE.height, 1)

@@ -8,6 +8,7 @@ import { paintCurtains } from './curtains';
 import type { Pool } from './lightMap';
 import { Painter, type Bounds } from './painter';
 import { roomLight, type Lamp } from './roomLight';
+import { SHELL, tagAll } from './tones';
 import { paintSill, paintWindow } from './window';
 
 export interface BackdropOptions {
@@ -28,6 +29,7 @@ export function drawUnlitRoom(
   const background = BACKGROUNDS[backgroundId];
   const paint = new Painter(bounds);
   background.paintShell(paint, ambience);
+  if (ambience.light === 'night') tagAll(paint.image, SHELL);
   paintWindow(paint, background, ambience);
   paintCurtains(paint, background.curtains, ambience);
   paintSill(paint, background.window);

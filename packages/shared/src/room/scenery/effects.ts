@@ -97,16 +97,16 @@ export const WAND_TOY = fromGrid(
 export const FISH_TREAT = fromGrid(
   `
   ............
-  ............
-  ...eeee.....
-  .eebbbbe..ee
-  eblbbsbbeebe
-  elklbbsbbbse
-  ellllllllbse
-  epwwwwwleebe
-  .eewwwwe..ee
-  ...eeee.....
-  ............
+  ....eee.....
+  ...esse.....
+  ..eeeeee..ee
+  .ebbbbbbeebe
+  ebwkbsbbbese
+  elkklsllbbe.
+  ellplllllese
+  .ewwwwwweebe
+  ..eeeeee..ee
+  .....ee.....
   ............`,
   {
     e: teal[0],

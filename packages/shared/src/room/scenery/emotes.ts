@@ -47,10 +47,19 @@ const DROP = `
   .ebbbe.
   ..eee..`;
 
+const STAR = `
+  ...e...
+  ..ebe..
+  eeebeee
+  ebbbbbe
+  .ebbbe.
+  ebbebbe
+  eee.eee`;
+
 function paintZ(paint: Painter, x: number, y: number, size: number): void {
-  paint.rect(x, y, size, 1, cream[4]);
-  paint.line(x + size - 1, y, x, y + size - 1, cream[4]);
-  paint.rect(x, y + size - 1, size, 1, cream[4]);
+  paint.rect(x, y, size, 1, teal[1]);
+  paint.line(x + size - 1, y, x, y + size - 1, teal[1]);
+  paint.rect(x, y + size - 1, size, 1, teal[1]);
 }
 
 function paintGlint(paint: Painter, x: number, y: number, reach: number) {
@@ -83,7 +92,7 @@ export const SLEEP: Emote = {
   paintFrame(paint, frame) {
     if (frame < 3) paintZ(paint, 1, 9 - frame, 4);
     if (frame > 0) paintZ(paint, 8, 4 - frame, 5);
-    outline(paint.image, teal[1]);
+    outline(paint.image, cream[4]);
   },
 };
 
@@ -122,16 +131,19 @@ export const DUST: Emote = {
       24 + Math.round(Math.cos(turn * 2 * Math.PI) * reach),
       19 + Math.round(Math.sin(turn * 2 * Math.PI) * reach * 0.68),
     ];
-    paint.ellipse(12, 11, 24, 16, cream[3]);
+
     for (let puff = 0; puff < 8; puff++) {
       const [x, y] = around(puff / 8 + frame / 24, 12);
       const half = 5 + scatter(puff, frame, 3);
       paint.ellipse(x - half, y - half, half * 2, half * 2, cream[2]);
       paint.ellipse(x - half, y - half, half * 2 - 1, half * 2 - 2, cream[4]);
     }
-    paintGlint(paint, ...around(frame * 0.37 + 0.5, 20), 2);
-    paintGlint(paint, ...around(frame * 0.37 + 0.85, 20), 2);
+    paint.ellipse(13, 12, 22, 14, cream[4]);
     outline(paint.image, cream[0]);
+    for (const turn of [0.5, 0.85]) {
+      const [x, y] = around(frame * 0.37 + turn, 19);
+      paint.grid(x - 3, y - 3, STAR, { e: amber[1], b: amber[4] });
+    }
     const paw = paint.from(...around(frame * 0.41, 6));
     paw.rounded(-2, 0, 5, 4, rose[3]);
     paw.rect(-1, -3, 2, 2, rose[3]);
@@ -189,12 +201,12 @@ export const CONFETTI: Emote = {
   frameMs: 100,
   loops: true,
   paintFrame(paint, frame) {
-    for (let piece = 0; piece < 20; piece++) {
+    for (let piece = 0; piece < 30; piece++) {
       const hex = cycle([rose[2], amber[2], teal[3], leaf[2], rose[3]], piece);
       const flutter = (frame + piece) / 2;
-      const x = 1 + piece * 3 + cycle([0, 1, 2, 1], flutter);
-      const y = (scatter(piece, 7, 48) + frame * 3) % 48;
-      const width = cycle([3, 2, 1, 2], flutter);
+      const x = 1 + piece * 2 + cycle([0, 1, 2, 1], flutter);
+      const y = (piece * 29 + scatter(piece, 7, 7) + frame * 3) % 48;
+      const width = cycle([3, 3, 1, 2], flutter);
       paint.rect(x, y, width, width === 1 ? 3 : 2, hex);
     }
   },

@@ -40,6 +40,18 @@ export function legendOf({ edge, shade, base, light }: Material) {
   return { e: edge, s: shade, b: base, l: light };
 }
 
+const MOONLIT_SNOW = material(
+  glowing('#7488c0'),
+  glowing('#96a8d8'),
+  glowing('#b8c8ec'),
+  glowing('#d6e0f8')
+);
+
+/** Snow stays pale at night, when everything around it dims. */
+export function snowOf({ light }: Ambience): Material {
+  return light === 'night' ? MOONLIT_SNOW : SNOW;
+}
+
 /** Whether built-in lanterns, bulbs and other people's windows are on. */
 export function lightsAreOn({ light }: Ambience): boolean {
   return light === 'night' || light === 'dusk';

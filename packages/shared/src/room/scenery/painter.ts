@@ -1,6 +1,7 @@
 // Draws in scene coordinates onto an image that shows any part of the scene.
 
 import {
+  CLEAR,
   createImage,
   fromGrid,
   getPixel,
@@ -10,7 +11,7 @@ import {
 } from '../../pixels/image';
 import * as shapes from '../../pixels/shapes';
 import type { Material } from './materials';
-import { alphaOf, remembered, TONES } from './tones';
+import { hasOwnLight, remembered, TONES } from './tones';
 
 export interface Bounds {
   x: number;
@@ -167,7 +168,7 @@ export class Painter {
     for (let row = y - top; row < y - top + height; row++) {
       for (let column = x - left; column < x - left + width; column++) {
         const color = getPixel(image, column, row);
-        if (alphaOf(color) !== 0xff) continue;
+        if (color === CLEAR || hasOwnLight(color)) continue;
         setPixel(image, column, row, shadowOf(color));
       }
     }

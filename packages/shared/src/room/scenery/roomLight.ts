@@ -6,7 +6,7 @@ import { LightMap, LAMP_RINGS, type Pool, type Rings } from './lightMap';
 
 import type { Bounds } from './painter';
 import type { WindowStyle } from './styles/types';
-import { TONES, type Tone } from './tones';
+import { alphaOf, SHELL, TONES, type Tone } from './tones';
 
 export interface Lamp {
   /** The bulb, in room pixels. */
@@ -38,11 +38,15 @@ const NIGHT_GLOW: Pool = {
   top: FLOOR_TOP + 3,
 };
 /** The moon hangs where the sun does at this step. */
-const MOON_STEP = 2;
+const MOON_STEP = 3;
 
-function ambientTone({ light, temperature }: Ambience): Tone {
-  if (temperature === 'mild') return TONES[light];
-  return color => TONES[temperature](TONES[light](color));
+const darkness: Tone = color =>
+  alphaOf(color) === SHELL ? TONES.night(color) : TONES.furnitureDark(color);
+
+function tempered(tone: Tone, { temperature }: Ambience): Tone {
+  return temperature === 'mild'
+    ? tone
+    : color => TONES[temperature](tone(color));
 }
 
 function lightBeam(
@@ -85,20 +89,37 @@ function poolsOf({ x, y, floorY, radius }: Lamp): Pool[] {
 export function roomLight(room: Room): LightMap {
   const { ambience } = room;
   const { light, sunStep, temperature } = ambience;
-  const map = new LightMap(room.bounds, ambientTone(ambience));
+  const map = new LightMap(
+    room.bounds,
+    tempered(light === 'night' ? darkness : TONES[light], ambience)
+  );
   const bars = temperature === 'hot' ? NO_BARS : room.window;
   const pools = room.lights.flatMap(poolsOf);
 
   if (light === 'night') {
-    map.lightPools([NIGHT_GLOW], [{ tone: TONES.nightGlow, reach: 1 }]);
-    lightBeam(map, sunbeam(MOON_STEP), bars, TONES.moonlight);
+    map.lightPools(
+      [NIGHT_GLOW],
+      [{ tone: tempered(TONES.nightGlow, ambience), reach: 1 }]
+    );
     map.lightPools([...room.fixtures, ...pools], LAMP_RINGS);
+    lightBeam(
+      map,
+      sunbeam(MOON_STEP),
+      bars,
+      tempered(TONES.moonlight, ambience)
+    );
+    // The moon outshines only a pool's outer ring.
+    map.lightPools(
+      pools.filter(pool => pool.top === FLOOR_TOP),
+      LAMP_RINGS.slice(1)
+    );
     return map;
   }
   if (light !== 'day') map.lightPools(pools, TWILIGHT_RINGS);
   if (sunStep !== null) {
     const tone = light === 'day' ? TONES.sunlight : TONES.lowSunlight;
-    lightBeam(map, sunbeam(sunStep), bars, TONES.sunFringe, 1);
+    const fringe = light === 'day' ? TONES.sunFringe : TONES.lampCore;
+    lightBeam(map, sunbeam(sunStep), bars, fringe, 1);
     lightBeam(map, sunbeam(sunStep), bars, tone);
   }
   return map;

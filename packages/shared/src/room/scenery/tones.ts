@@ -1,20 +1,37 @@
 // Light as a palette swap. A tone maps brightness onto its own ramp and keeps
 // part of the hue, so night turns indigo where multiplying would give mud.
 
-import { colorOf, type Color, type PixelImage } from '../../pixels/image';
+import {
+  CLEAR,
+  colorOf,
+  type Color,
+  type PixelImage,
+} from '../../pixels/image';
 
 export type Tone = (color: Color) => Color;
 
-/** Alpha values that tag pixels while a scene is painted. No tone dims them. */
-export const GLOWING = 0xfe;
+// While a scene is painted, a pixel's alpha is a tag for how to light it.
+/** A light source, which no tone dims. */
+const GLOWING = 0xfe;
+/** The view through the glass, which is lit already. */
 export const OUTDOORS = 0xfd;
+/** Bare wall or floor, which night dims more than the fittings. */
+export const SHELL = 0xfc;
 
 export const alphaOf = (color: Color) => color & 0xff;
+export const hasOwnLight = (color: Color) =>
+  alphaOf(color) === GLOWING || alphaOf(color) === OUTDOORS;
 export const withAlpha = (color: Color, alpha: number): Color =>
   ((color & ~0xff) | alpha) >>> 0;
 
 /** Tags a colour as a light source, such as a bulb or the sky. */
 export const glowing = (hex: string) => `${hex}${GLOWING.toString(16)}`;
+
+export function tagAll({ pixels }: PixelImage, tag: number): void {
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = ((pixels[index] ?? CLEAR) & ~0xff) | tag;
+  }
+}
 
 function channelsOf(color: Color): [red: number, green: number, blue: number] {
   return [color >>> 24, (color >>> 16) & 0xff, (color >>> 8) & 0xff];
@@ -55,25 +72,26 @@ function filterTone(...gains: [number, number, number]): Tone {
 
 export const TONES = {
   day: (color: Color) => color,
-  dawn: rampTone('#14102a #423c5a #7a7090 #b8a8be #f2e0ec', 0.8),
-  dusk: rampTone('#1c1028 #46304e #7a5a74 #b48e9c #ecc6c0', 0.66),
-  night: rampTone('#100d20 #201d3c #33305e #484888 #6e6eae', 0.28),
+  dawn: rampTone('#100e24 #423e58 #7a768e #b6b0c0 #f2e8ee', 0.86),
+  dusk: rampTone('#160e22 #403048 #725c6c #ae9094 #e8c8b8', 0.76),
+  night: rampTone('#100d20 #201d3c #2e2b58 #484888 #6c6cac', 0.28),
   shadow: filterTone(0.87, 0.82, 0.85),
   cold: filterTone(0.88, 1.04, 1.1),
-  hot: filterTone(1.06, 1, 0.88),
+  hot: filterTone(1.05, 1, 0.9),
   sunlight: rampTone('#402820 #94684a #dcb078 #fbe8b4 #fffbe6', 0.4),
-  lowSunlight: rampTone('#402020 #94583e #dc9660 #ffcb8c #ffe8b8', 0.4),
+  lowSunlight: rampTone('#301820 #784a3c #bc8058 #f0b880 #ffe8bc', 0.4),
   sunFringe: rampTone('#301810 #80502e #c88c54 #f6c67e #ffeab8', 0.5),
-  moonlight: rampTone('#1c1c38 #32355c #4b5388 #6672b2 #94a2d8', 0.28),
-  nightGlow: rampTone('#120e24 #252042 #3c3668 #544f90 #7c76b4', 0.32),
+  moonlight: rampTone('#1c1c38 #30345e #484e88 #6670b0 #949ed4', 0.2),
+  nightGlow: rampTone('#120e24 #252042 #363162 #544f90 #7c76b4', 0.32),
   lampFar: rampTone('#181228 #2e2344 #503c64 #76587e #9e84a4', 0.38),
   lampNear: rampTone('#20142a #422a40 #724e5c #a67c7a #d2aa9c', 0.46),
-  lampCore: rampTone('#261626 #50303a #8c5e52 #cea07c #fcdcaa', 0.56),
-  furnitureDark: rampTone('#120f26 #2a2648 #494472 #6a669c #9894c2', 0.5),
-  furnitureLit: rampTone('#1e1224 #46303e #7e6260 #c4a184 #fff2c4', 0.82),
-  catTwilight: filterTone(1, 0.96, 0.93),
-  catNight: rampTone('#100c20 #433e54 #787288 #b2abbc #ebe4ee', 0.9),
-  lanternLit: rampTone('#161028 #342a4a #5e5074 #8e7a9c #c4b0c4', 0.62),
+  lampCore: rampTone('#261626 #50303a #8c5e54 #cc9e7e #eec89c', 0.52),
+  furnitureDark: rampTone('#120f26 #2c284e #504a80 #7670ac #a6a2d6', 0.54),
+  furnitureLit: rampTone('#160e22 #40324a #746470 #b8a090 #fff0c8', 0.9),
+  catTwilight: filterTone(1, 0.96, 0.95),
+  catNight: rampTone('#04020c #383446 #7c7888 #bebac6 #f4eef4', 0.92),
+  lanternLit: rampTone('#161028 #362a4c #64547a #9c84a4 #dcc8d8', 0.66),
+  starlit: rampTone('#120f26 #28244a #443e76 #5e589c #8480c4', 0.4),
 } satisfies Record<string, Tone>;
 
 /** Works each colour out once, as a picture has few colours and many pixels. */
@@ -86,14 +104,11 @@ export function remembered(tone: Tone): Tone {
   };
 }
 
-/** Tagged pixels keep their colour and lose their tag. */
-export function sparingLights(tone: Tone): Tone {
+/** Applies the tone to all but the lights, and removes the tags. */
+function finishing(tone: Tone): Tone {
   return color => {
-    const alpha = alphaOf(color);
-    if (alpha === 0) return color;
-    return alpha === GLOWING || alpha === OUTDOORS
-      ? withAlpha(color, 0xff)
-      : tone(color);
+    if (color === CLEAR) return CLEAR;
+    return withAlpha(hasOwnLight(color) ? color : tone(color), 0xff);
   };
 }
 
@@ -103,7 +118,7 @@ export function applyTones(
   tones: readonly Tone[],
   zones?: Uint8Array
 ): void {
-  const swaps = tones.map(tone => remembered(sparingLights(tone)));
+  const swaps = tones.map(tone => remembered(finishing(tone)));
   for (let start = 0, end = 0; start < pixels.length; start = end) {
     const color = pixels[start] ?? 0;
     const zone = zones?.[start];

@@ -1,24 +1,45 @@
 // The window: its view, frame and sill, frosted when cold and open when hot.
 
-import { mirrored, recolored, type PixelImage } from '../../pixels/image';
+import { fromGrid, mirrored, type PixelImage } from '../../pixels/image';
 import { PALETTE } from '../../pixels/palette';
 import type { Ambience } from '../ambience';
 import { SILL_Y, WINDOW } from '../geometry';
-import { SNOW, type Material } from './materials';
+import { snowOf, type Material } from './materials';
 import { paintWindowSky } from './outdoors/sky';
 import { Painter, scatter, steps } from './painter';
 import type { Background, WindowStyle } from './styles/types';
-import { applyTones, glowing, OUTDOORS, TONES, withAlpha } from './tones';
+import { applyTones, glowing, OUTDOORS, tagAll, TONES } from './tones';
 
 const { width: WIDTH, height: HEIGHT } = WINDOW;
 const GLASS = { x: 0, y: 0, width: WIDTH, height: HEIGHT };
+
+const FROST = `
+  m...........
+  dm..........
+  dm..d.......
+  dmm.d.d.....
+  ddmmdd......
+  wdmdwddd....
+  wddwmm......
+  wdwddmm..d..
+  wwdmmmm.dwd.
+  wwddmmmm.d..
+  wwwddmmmm...
+  wwwwddmmmm..
+  wwwwwdddmmm.
+  wwwwwwdddmmm
+  wwwwwwwdddmm
+  wwwwwwwwdddd`;
 
 function drawView({ paintView }: Background, ambience: Ambience): PixelImage {
   const paint = new Painter(GLASS);
   paintWindowSky(paint, ambience);
   paintView(paint, ambience);
-  applyTones(paint.image, [TONES[ambience.light]]);
-  return recolored(paint.image, color => withAlpha(color, OUTDOORS));
+  applyTones(paint.image, [
+    TONES[ambience.light === 'night' ? 'starlit' : ambience.light],
+  ]);
+  tagAll(paint.image, OUTDOORS);
+  return paint.image;
 }
 
 function paintBars(glass: Painter, style: WindowStyle): void {
@@ -44,7 +65,7 @@ function paintOpenCasements(glass: Painter, frame: Material): void {
     if (x === width - 1) continue;
     casement.rect(x, inset + 1, 1, height - 2, frame.light);
     if (x < 1 || x > width - 4) continue;
-    casement.rect(x, inset + 3, 1, height - 6, PALETTE.sky[1]);
+    casement.rect(x, inset + 3, 1, height - 6, glowing(PALETTE.sky[1]));
     casement.rect(x, 36 - x, 1, 2, PALETTE.cream[4]);
     casement.rect(x, HEIGHT / 2 - 1, 1, 2, frame.shade);
   }
@@ -52,15 +73,9 @@ function paintOpenCasements(glass: Painter, frame: Material): void {
   glass.stamp(mirrored(casement.image), WIDTH - width, 0);
 }
 
-function snowColors({ light }: Ambience) {
-  return light === 'night'
-    ? { bright: glowing('#dbe6fa'), dim: glowing('#9fb4e0') }
-    : { bright: SNOW.light, dim: SNOW.shade };
-}
-
 /** Snow banks up in the corners of every pane. */
 function paintDrifts(glass: Painter, style: WindowStyle, ambience: Ambience) {
-  const { bright, dim } = snowColors(ambience);
+  const { light: bright, shade: dim } = snowOf(ambience);
   const edges = [0, ...style.uprights, WIDTH];
   for (let x = 0; x < WIDTH; x++) {
     const fromEdge = Math.min(...edges.map(edge => Math.abs(x + 0.5 - edge)));
@@ -74,19 +89,16 @@ function paintDrifts(glass: Painter, style: WindowStyle, ambience: Ambience) {
 }
 
 function paintFrost(glass: Painter, ambience: Ambience): void {
-  const { bright, dim } = snowColors(ambience);
-  glass.rect(0, 0, WIDTH, 2, bright);
-  for (const x of steps(1, WIDTH - 2, 4)) {
-    const length = 2 + scatter(x, 0, 6);
-    glass.rect(x, 2, 1, length, bright);
-    glass.rect(x + 1, 2, 1, length >> 1, dim);
+  const { light: bright, shade: dim, edge } = snowOf(ambience);
+  glass.rect(0, 0, WIDTH, 1, bright);
+  for (const x of steps(1, WIDTH - 2, 5)) {
+    const length = 2 + scatter(x, 0, 4);
+    glass.rect(x - 1, 1, 3, length >> 1, dim);
+    glass.rect(x, 1, 1, length, bright);
   }
-  for (let y = 16; y < HEIGHT; y++) {
-    for (const x of steps(y % 2, 1 + (y - 16) ** 2 / 80, 2)) {
-      glass.dot(x, y, dim);
-      glass.dot(WIDTH - 1 - x, y, dim);
-    }
-  }
+  const fern = fromGrid(FROST, { w: bright, d: dim, m: edge });
+  glass.stamp(fern, 0, HEIGHT - 18);
+  glass.stamp(mirrored(fern), WIDTH - fern.width, HEIGHT - 18);
 }
 
 export function paintWindow(

@@ -7,7 +7,7 @@ import {
   lampColor,
   material,
   PINE,
-  SNOW,
+  snowOf,
   TEAL,
   WALNUT,
 } from '../../room/scenery/materials';
@@ -32,7 +32,7 @@ const CAKE = `
   .pppppp.
   .llllll.`;
 
-function paintGable(paint: Painter, { season }: Ambience): void {
+function paintGable(paint: Painter, ambience: Ambience): void {
   const middle = WIDTH / 2;
   paint.taper(middle, -76, [2, WIDTH - 2], 16, PLASTER.base);
   for (let out = 0; out < middle + 4; out++) {
@@ -42,7 +42,8 @@ function paintGable(paint: Painter, { season }: Ambience): void {
       paint.rect(x, y, 1, 6, CANVAS.edge);
       paint.rect(x, y + 1, 1, 4, out % 4 === 3 ? CANVAS.shade : CANVAS.base);
       paint.dot(x, y + 4, CANVAS.shade);
-      if (season === 'winter') paint.rect(x, y - 1, 1, 3, SNOW.light);
+      if (ambience.season !== 'winter') continue;
+      paint.rect(x, y - 1, 1, 3, snowOf(ambience).light);
     }
   }
 }

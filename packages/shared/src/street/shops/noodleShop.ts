@@ -77,7 +77,7 @@ export function paintNoodleShop(paint: Painter, ambience: Ambience): void {
   for (const x of steps(4, WIDTH - 2, 3)) paint.rect(x, -38, 1, 30, wood[2]);
   paint.block(0, -8, WIDTH, 8, WALNUT);
   paintCounter(paint, ambience);
-  paintTiledRoof(paint.from(-3, -44), WIDTH + 6, 8, SLATE, ambience);
+  paintTiledRoof(paint.from(-3, -45), WIDTH + 6, 9, SLATE, ambience);
   for (const x of [6, WIDTH - 7]) paintLantern(paint, x, -34, 'red', ambience);
 
   paint.box(21, -61, 24, 19, wood[3], wood[0], 2);

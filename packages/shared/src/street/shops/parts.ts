@@ -7,7 +7,7 @@ import {
   GREEN,
   lampColor,
   lightsAreOn,
-  SNOW,
+  snowOf,
   type Material,
 } from '../../room/scenery/materials';
 import { FOLIAGE, paintLeaves } from '../../room/scenery/outdoors/foliage';
@@ -18,9 +18,10 @@ const { amber, cream, sky } = PALETTE;
 /** A blanket along a ledge at the origin, in winter only. */
 export function paintSnow(paint: Painter, width: number, ambience: Ambience) {
   if (ambience.season !== 'winter') return;
-  paint.rounded(0, -2, width, 4, SNOW.shade);
-  for (const x of steps(2, width - 6, 9)) paint.rounded(x, 0, 6, 3, SNOW.base);
-  paint.rounded(0, -2, width, 3, SNOW.light);
+  const snow = snowOf(ambience);
+  paint.rounded(0, -2, width, 4, snow.shade);
+  for (const x of steps(2, width - 6, 9)) paint.rounded(x, 0, 6, 3, snow.base);
+  paint.rounded(0, -2, width, 3, snow.light);
 }
 
 export function paintTiledRoof(

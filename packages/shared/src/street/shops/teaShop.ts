@@ -126,7 +126,8 @@ export function paintTeaShop(paint: Painter, ambience: Ambience): void {
   paint.block(45, -32, 14, 32, RED);
   paint.taper(52, -27, [1, 6], 3, amber[3]);
   paint.taper(52, -24, [6, 1], 3, amber[3]);
-  paint.box(48, -39, 8, 5, teal[1], cream[4]);
+  paint.block(43, -41, 20, 4, GREEN);
+  paint.shadow(44, -37, 17, 2);
   paint.grid(42, -13, SCOOTER, {
     ...legendOf(MINT),
     e: teal[0],

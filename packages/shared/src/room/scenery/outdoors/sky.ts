@@ -159,8 +159,8 @@ export function paintWindowSky(paint: Painter, ambience: Ambience): void {
   const { light, sunStep, temperature } = ambience;
   paintSkyBands(paint, ambience, 9);
   if (light === 'night') {
-    paintStars(paint, 16, 22);
-    paintMoon(paint, 14, 12);
+    if (ambience.season !== 'winter') paintStars(paint, 13, 22);
+    paintMoon(paint, 14, 13);
     return;
   }
   if (sunStep !== null) {
@@ -169,6 +169,6 @@ export function paintWindowSky(paint: Painter, ambience: Ambience): void {
     paintSun(paint, x, Math.round(10 + fromNoon ** 4 * 13), ambience);
   }
   if (temperature === 'hot') return;
-  paintCloud(paint, 4, 16, 20, ambience);
-  paintCloud(paint, 38, 21, 17, ambience);
+  paintCloud(paint, 3, 20, 18, ambience);
+  paintCloud(paint, 34, 9, 14, ambience);
 }

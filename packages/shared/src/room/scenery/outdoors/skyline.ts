@@ -5,6 +5,7 @@ import { PALETTE } from '../../../pixels/palette';
 import type { Ambience } from '../../ambience';
 import { lampColor, SNOW } from '../materials';
 import { scatter, steps, type Painter } from '../painter';
+import { glowing } from '../tones';
 
 const { amber, rose, teal } = PALETTE;
 
@@ -65,7 +66,7 @@ export function paintTower(
 
 /** A skyscraper of stacked, flaring tiers, with its spire at the origin. */
 export function paintPagodaTower(paint: Painter, ambience: Ambience): void {
-  const glass = '#7fb0bc';
+  const glass = ambience.light === 'night' ? glowing('#46588e') : '#7fb0bc';
   paint.rect(-1, 0, 1, 6, glass);
   paint.dot(-1, 0, lampColor(ambience, glass, rose[2]));
   paint.rect(-2, 5, 3, 4, glass);

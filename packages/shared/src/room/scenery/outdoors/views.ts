@@ -95,7 +95,13 @@ export function paintSeaView(paint: Painter, ambience: Ambience): void {
     paint.rect(scatter(y, 3, 60), y, 3 + scatter(y, 4, 3), 1, sky[1]);
     if (light === 'day') continue;
     const glitterX = (light === 'dusk' ? 34 : 10) + scatter(y, 5, 4);
-    paint.rect(glitterX, y, 3 + scatter(y, 6, 4), 1, glowing(straw[4]));
+    paint.rect(
+      glitterX,
+      y,
+      2 + scatter(y, 6, 3),
+      1,
+      glowing(y % 4 === 1 ? straw[4] : '#b4a8c0')
+    );
   }
   paintHills(paint, 42, 1, 30, cream[4]);
   paintHills(paint, 43, 1, 34, season === 'winter' ? SNOW.base : straw[4]);
@@ -110,8 +116,11 @@ export function paintSeaView(paint: Painter, ambience: Ambience): void {
     y: lampColor(ambience, amber[3]),
   });
   if (light === 'night') {
-    paint.rect(43, 14, 6, 2, glowing('#b8a88c'));
-    paint.rect(36, 13, 7, 4, glowing('#6f6884'));
+    const beam = glowing('#77729a');
+    paint.rect(34, 13, 7, 1, beam);
+    paint.rect(36, 14, 13, 2, beam);
+    paint.rect(33, 16, 8, 1, beam);
+    paint.rect(46, 14, 4, 2, glowing('#c4b498'));
   }
   const sails = { m: wood[1], w: cream[4], r: rose[2], h: wood[1] };
   paint.grid(20, 25, SAILBOAT, sails);

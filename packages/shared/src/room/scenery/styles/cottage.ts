@@ -28,7 +28,7 @@ import {
 } from './parts';
 import type { Background } from './types';
 
-const { amber, cream, leaf, rose, teal, wood } = PALETTE;
+const { amber, cream, leaf, rose, wood } = PALETTE;
 
 const SAGE = material('#557663', '#93b08e', '#b2c7a4', '#cddab9');
 const OAK = material('#4f342f', '#654238', '#8a5e46', '#ad8060');
@@ -41,6 +41,21 @@ const SPRIG = `
   wyw
   .w.
   .g.`;
+
+const PLATE = `
+  ....eeeee....
+  ..eeblblbee..
+  .eblwwwwwlbe.
+  .elwwwwwwwle.
+  ebwwrwrwrwwbe
+  elwwrrrrrwwle
+  ebwwwrrrwwwbe
+  elwwgwgwgwwle
+  ebwwwgggwwwbe
+  .elwwwgwwwle.
+  .eblwwwwwlbe.
+  ..eeblblbee..
+  ....eeeee....`;
 
 const JAM_JAR = `
   .cwcwcw.
@@ -127,27 +142,27 @@ function paintRafters(paint: Painter): void {
   paintBeam(paint, -46, OAK);
 }
 
-function paintPlate(paint: Painter, x: number, rim: string): void {
-  paint.ellipse(x + 1, -14, 14, 13, PANEL.shade);
-  paint.ellipse(x, -15, 13, 13, rim);
-  paint.ellipse(x + 1, -14, 11, 11, cream[4]);
-  paint.ellipse(x + 3, -12, 7, 7, rim);
-  paint.ellipse(x + 4, -11, 5, 5, cream[4]);
-  paint.dot(x + 6, -9, amber[2]);
+function paintPlate(paint: Painter, x: number, glaze: Material): void {
+  paint.grid(x, -15, PLATE, {
+    ...legendOf(glaze),
+    w: cream[4],
+    g: leaf[2],
+    r: rose[2],
+  });
 }
 
 /** Crockery and jam along the beam, and herbs drying above them. */
 function paintPantry(paint: Painter): void {
-  paintPlate(paint, 12, teal[2]);
-  paintPlate(paint, 28, rose[2]);
-  paint.grid(48, -11, TEAPOT, { ...legendOf(MINT), w: cream[4], y: amber[3] });
-  paint.block(70, -6, 16, 4, PINK);
-  paint.block(72, -9, 13, 4, BRASS);
+  paintPlate(paint, 12, MINT);
+  paintPlate(paint, 28, PINK);
+  paint.grid(46, -11, TEAPOT, { ...legendOf(MINT), w: cream[4], y: amber[3] });
+  paint.block(78, -6, 13, 4, PINK);
+  paint.block(79, -9, 11, 4, GREEN);
   [rose[1], amber[2], '#7f5c96'].forEach((jam, index) => {
     const legend = { c: rose[2], w: cream[4], e: wood[1], j: jam };
     paint.grid(112 + index * 11, -10, JAM_JAR, legend);
   });
-  paintPlate(paint, 149, leaf[2]);
+  paintPlate(paint, 149, BRASS);
   paint.block(171, -9, 12, 8, PINK, 1);
   paintBush(paint, 177, -13, GREEN);
   paintIvy(paint, 186, -10, 22);
@@ -189,8 +204,13 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
   });
   const fairyLights = paintFairyLights(paint, ambience);
   paintPantry(paint);
+  paint.block(66, -5, 9, 3, BRASS);
+  paint.box(68, -12, 5, 8, cream[4], IVORY.edge);
+  paint.rounded(69, -17, 3, 5, lampColor(ambience, amber[3]));
+  const candle = { x: 70.5, y: -14, radiusX: 19, radiusY: 19, strength: 2 };
   return [
     ...fairyLights,
+    candle,
     { x: 167.5, y: 82, radiusX: 10, radiusY: 9, strength: 2 },
   ];
 }

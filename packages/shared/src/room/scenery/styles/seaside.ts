@@ -218,7 +218,7 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
       y: lampColor(ambience, SHIPLAP.base),
       w: lampColor(ambience, cream[4], cream[4]),
     });
-    return { x, y: -8, radiusX: 25, radiusY: 24, strength: 2 };
+    return { x, y: -8, radiusX: 25, radiusY: 24, bottom: 6, strength: 2 };
   });
 }
 

@@ -107,7 +107,7 @@ function paintMat(paint: Painter, x: number, y: number): void {
   const [rush, weave] = cycle(
     [
       [straw[3], straw[2]],
-      ['#e0c98c', '#d5bc80'],
+      ['#e6c98c', '#d9b778'],
     ],
     Math.floor(x / MAT.width) + (y - FLOOR_TOP) / MAT.height
   );
@@ -124,7 +124,8 @@ function paintFloor(paint: Painter): void {
     for (const x of paint.across(MAT.width, (row % 2) * 32)) {
       paintMat(paint, x, y);
     }
-    paint.band(y, 1, '#9c9c60');
+    paint.band(y, 1, straw[0]);
+    for (const x of paint.across(8, 3)) paint.rect(x, y, 2, 1, straw[1]);
     paint.band(y + MAT.height - 1, 1, straw[0]);
   });
   paint.shadowBand(FLOOR_TOP, 3);
