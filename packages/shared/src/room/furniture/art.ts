@@ -7,7 +7,6 @@ import {
   getPixel,
   recolored,
   setPixel,
-  stamp,
   type PixelImage,
 } from '../../pixels/image';
 import { CELL } from '../geometry';
@@ -112,6 +111,12 @@ function frameAround({ width, height, pixels }: PixelImage): Frame {
 
 function cropped(image: PixelImage, frame: Frame): PixelImage {
   const piece = createImage(frame.width, frame.height);
-  stamp(piece, image, -frame.x, -frame.y);
+  for (let row = 0; row < frame.height; row++) {
+    const start = (frame.y + row) * image.width + frame.x;
+    piece.pixels.set(
+      image.pixels.subarray(start, start + frame.width),
+      row * frame.width
+    );
+  }
   return piece;
 }

@@ -1,11 +1,6 @@
 // Sets of pixels that can be combined, moved and patterned before painting.
 
-import {
-  CLEAR,
-  createImage,
-  getPixel,
-  type PixelImage,
-} from '../../../pixels/image';
+import { createImage, type PixelImage } from '../../../pixels/image';
 import { line, polygon, rect, type Vertex } from '../../../pixels/shapes';
 
 type PixelTest = (x: number, y: number) => boolean;
@@ -28,14 +23,19 @@ export class Shape {
   ) {}
 
   has(x: number, y: number): boolean {
-    return getPixel(this.mask, x - this.left, y - this.top) !== CLEAR;
+    // Asked several times for each painted pixel, so it reads the mask directly.
+    const { width, height, pixels } = this.mask;
+    const column = x - this.left;
+    const row = y - this.top;
+    if (column < 0 || row < 0 || column >= width || row >= height) return false;
+    return Boolean(pixels[row * width + column]);
   }
 
   forEach(visit: (x: number, y: number) => void): void {
     const { width, height, pixels } = this.mask;
     for (let y = 0; y < height; y++) {
       for (let x = 0; x < width; x++) {
-        if (pixels[y * width + x] !== CLEAR) visit(this.left + x, this.top + y);
+        if (pixels[y * width + x]) visit(this.left + x, this.top + y);
       }
     }
   }
