@@ -1,11 +1,13 @@
-// Writes contact sheets of the rooms, the street, the furniture and the
-// effects to docs/images, for judging the art side by side.
+// Writes contact sheets of the rooms, the street, the furniture, the
+// souvenirs and the effects to docs/images, to be judged side by side.
 
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { AnimationId } from '@pawchime/shared/cats/animationIds';
 import { catClip } from '@pawchime/shared/cats/catClip';
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
+import { souvenirArt } from '@pawchime/shared/encounters/souvenirs/art';
+import { SOUVENIRS } from '@pawchime/shared/encounters/souvenirs/catalog';
 import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
 import {
   createImage,
@@ -189,7 +191,7 @@ for (const hour of ['day', 'night', 'cold', 'hot'] as const) {
   );
 }
 const emptyRooms = room.BACKGROUND_IDS.map((backgroundId, index) => {
-  const ambience = index % 3 === 1 ? HOURS.dawn : HOURS.dusk;
+  const ambience = [HOURS.cold, HOURS.dawn, HOURS.dusk][index] ?? HOURS.night;
   return drawBackdrop({
     backgroundId,
     ambience,
@@ -203,6 +205,11 @@ writeSheet(
   'furniture',
   FURNITURE.map(({ id }) => furnitureArt(id).back),
   480
+);
+writeSheet(
+  'souvenirs',
+  SOUVENIRS.map(({ id }) => souvenirArt(id)),
+  240
 );
 const { EFFECTS, WAND_TOY, FISH_TREAT, FISH_COIN } = effects;
 const emotes = Object.values(EFFECTS).flatMap(clip => clip.frames.slice(0, 4));

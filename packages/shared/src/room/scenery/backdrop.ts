@@ -6,6 +6,7 @@ import type { BackgroundId } from '../geometry';
 import { BACKGROUNDS } from './backgrounds';
 import { paintCurtains } from './curtains';
 import type { Pool } from './lightMap';
+import { paintNightLight } from './nightLight';
 import { Painter, type Bounds } from './painter';
 import { roomLight, type Lamp } from './roomLight';
 import { SHELL, tagAll } from './tones';
@@ -33,7 +34,10 @@ export function drawUnlitRoom(
   paintWindow(paint, background, ambience);
   paintCurtains(paint, background.curtains, ambience);
   paintSill(paint, background.window);
-  const fixtures = background.paintCharms(paint, ambience);
+  const fixtures = [
+    ...background.paintCharms(paint, ambience),
+    ...paintNightLight(paint, ambience),
+  ];
   return { image: paint.image, fixtures };
 }
 

@@ -205,7 +205,7 @@ export const CONFETTI: Emote = {
       const hex = cycle([rose[2], amber[2], teal[3], leaf[2], rose[3]], piece);
       const flutter = (frame + piece) / 2;
       const x = 1 + piece * 2 + cycle([0, 1, 2, 1], flutter);
-      const y = (piece * 29 + scatter(piece, 7, 7) + frame * 3) % 48;
+      const y = (piece * 13 + scatter(piece, 7, 12) + frame * 3) % 48;
       const width = cycle([3, 3, 1, 2], flutter);
       paint.rect(x, y, width, width === 1 ? 3 : 2, hex);
     }

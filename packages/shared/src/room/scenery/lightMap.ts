@@ -47,8 +47,9 @@ export class LightMap {
   }
 
   /** Ring by ring, so that neighbouring pools merge. */
-  lightPools(pools: readonly Pool[], rings: Rings): void {
+  lightPools(pools: readonly Pool[], rings: Rings, firstRing = 0): void {
     rings.forEach(({ tone, reach }, ring) => {
+      if (ring < firstRing) return;
       for (const pool of pools) {
         if (ring < (pool.strength ?? rings.length))
           this.lightRing(pool, reach, tone);

@@ -29,7 +29,7 @@ type Bars = Pick<WindowStyle, 'uprights' | 'rails'>;
 
 const NO_BARS: Bars = { uprights: [], rails: [] };
 const TWILIGHT_RINGS: Rings = [{ tone: TONES.lampCore, reach: 0.6 }];
-/** Lifts the middle of the floor, so that a room with no lamp is not flat. */
+/** Lifts the middle of the floor, so that the dark is not flat. */
 const NIGHT_GLOW: Pool = {
   x: ROOM_WIDTH / 2,
   y: 140,
@@ -37,6 +37,7 @@ const NIGHT_GLOW: Pool = {
   radiusY: 92,
   top: FLOOR_TOP + 3,
 };
+
 /** The moon hangs where the sun does at this step. */
 const MOON_STEP = 3;
 
@@ -86,6 +87,22 @@ function poolsOf({ x, y, floorY, radius }: Lamp): Pool[] {
   ];
 }
 
+function lightNight(
+  map: LightMap,
+  { ambience, fixtures, lights }: Room,
+  bars: Bars
+): void {
+  const glow = tempered(TONES.nightGlow, ambience);
+  const moonlight = tempered(TONES.moonlight, ambience);
+  const pools = [...fixtures, ...lights.flatMap(poolsOf)];
+  const onFloor = pools.filter(pool => pool.top === FLOOR_TOP);
+  map.lightPools([NIGHT_GLOW], [{ tone: glow, reach: 1 }]);
+  map.lightPools(pools, LAMP_RINGS);
+  lightBeam(map, sunbeam(MOON_STEP), bars, moonlight);
+  // The moon outshines only a pool's outer ring.
+  map.lightPools(onFloor, LAMP_RINGS, 1);
+}
+
 export function roomLight(room: Room): LightMap {
   const { ambience } = room;
   const { light, sunStep, temperature } = ambience;
@@ -94,28 +111,14 @@ export function roomLight(room: Room): LightMap {
     tempered(light === 'night' ? darkness : TONES[light], ambience)
   );
   const bars = temperature === 'hot' ? NO_BARS : room.window;
-  const pools = room.lights.flatMap(poolsOf);
 
   if (light === 'night') {
-    map.lightPools(
-      [NIGHT_GLOW],
-      [{ tone: tempered(TONES.nightGlow, ambience), reach: 1 }]
-    );
-    map.lightPools([...room.fixtures, ...pools], LAMP_RINGS);
-    lightBeam(
-      map,
-      sunbeam(MOON_STEP),
-      bars,
-      tempered(TONES.moonlight, ambience)
-    );
-    // The moon outshines only a pool's outer ring.
-    map.lightPools(
-      pools.filter(pool => pool.top === FLOOR_TOP),
-      LAMP_RINGS.slice(1)
-    );
+    lightNight(map, room, bars);
     return map;
   }
-  if (light !== 'day') map.lightPools(pools, TWILIGHT_RINGS);
+  if (light !== 'day') {
+    map.lightPools(room.lights.flatMap(poolsOf), TWILIGHT_RINGS);
+  }
   if (sunStep !== null) {
     const tone = light === 'day' ? TONES.sunlight : TONES.lowSunlight;
     const fringe = light === 'day' ? TONES.sunFringe : TONES.lampCore;

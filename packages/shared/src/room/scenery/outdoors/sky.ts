@@ -17,7 +17,7 @@ interface Sky {
 
 const SKIES: Record<Light | 'winterDay' | 'summerDay', Sky> = {
   dawn: {
-    bands: ['#a9b4e0', '#d3bfdf', rose[4], straw[5]],
+    bands: ['#6a70ae', '#b4a4d0', rose[4], straw[5]],
     cloud: '#fff0e6',
     cloudShade: rose[3],
   },

@@ -106,6 +106,8 @@ export function paintSeaView(paint: Painter, ambience: Ambience): void {
   paintHills(paint, 42, 1, 30, cream[4]);
   paintHills(paint, 43, 1, 34, season === 'winter' ? SNOW.base : straw[4]);
   paint.taper(58, 29, [26, 34], 5, cream[0]);
+  for (const x of steps(45, 62, 5)) paint.rect(x, 31 + (x % 2), 3, 1, cream[1]);
+  paint.rect(39, 34, 25, 1, cream[4]);
   paint.taper(58, 26, [18, 28], 4, LAND[season][2]);
   paint.grid(48, 11, LIGHTHOUSE, {
     r: rose[1],
@@ -116,10 +118,10 @@ export function paintSeaView(paint: Painter, ambience: Ambience): void {
     y: lampColor(ambience, amber[3]),
   });
   if (light === 'night') {
-    const beam = glowing('#77729a');
-    paint.rect(34, 13, 7, 1, beam);
-    paint.rect(36, 14, 13, 2, beam);
-    paint.rect(33, 16, 8, 1, beam);
+    const beam = glowing('#6c6890');
+    paint.rect(33, 12, 5, 6, glowing('#4c4a7c'));
+    paint.rect(38, 13, 6, 4, beam);
+    paint.rect(44, 14, 2, 2, beam);
     paint.rect(46, 14, 4, 2, glowing('#c4b498'));
   }
   const sails = { m: wood[1], w: cream[4], r: rose[2], h: wood[1] };

@@ -15,6 +15,7 @@ import {
   material,
   MINT,
   PINK,
+  type Material,
 } from '../materials';
 import { paintBush } from '../outdoors/foliage';
 import { paintMeadowView } from '../outdoors/views';

@@ -1,4 +1,4 @@
-// A city loft: old brick, a steel girder, parquet, a radiator, bare bulbs
+// A city loft: old brick, a steel girder, parquet, records, bare bulbs
 // and a neon fish.
 
 import { PALETTE } from '../../../pixels/palette';
@@ -114,12 +114,19 @@ function paintParquet(paint: Painter): void {
   paint.shadowBand(FLOOR_TOP, 3);
 }
 
-function paintRadiator(paint: Painter): void {
-  paint.shadow(2, 2, 38, 13);
-  paint.box(-4, 9, 45, 3, IVORY.shade, IVORY.edge);
-  for (const x of steps(0, 36, 4)) paint.block(x, 0, 5, 15, IVORY, 1);
-  paint.rect(39, 7, 1, 9, IVORY.edge);
-  paint.rect(38, 5, 3, 2, rose[1]);
+/** A niche under the window, full of records. */
+function paintRecords(paint: Painter): void {
+  paint.box(0, 0, 42, 12, ink[0], PINE.base);
+  for (const x of steps(2, 22, 2)) {
+    const sleeve = cycle([rose[2], cream[2], teal[2], amber[2], ink[3]], x / 2);
+    const height = 8 + scatter(x, 1, 2);
+    paint.rect(x, 11 - height, 2, height, sleeve);
+  }
+  paint.ellipse(31, 2, 9, 9, ink[2]);
+  paint.rounded(34, 5, 3, 3, rose[2]);
+  paint.rect(25, 2, 9, 9, cream[3]);
+  paint.ellipse(27, 4, 5, 5, amber[2]);
+  paint.rect(25, 8, 9, 3, teal[2]);
 }
 
 /** Books and plants that have crept along the girder. */
@@ -137,7 +144,7 @@ function paintClutter(paint: Painter): void {
 }
 
 function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
-  paintRadiator(paint.from(37, 72));
+  paintRecords(paint.from(35, 71));
   paintClutter(paint);
   paint.shadow(30, -27, 32, 19);
   paint.box(28, -29, 32, 19, ink[1], ink[0], 2);

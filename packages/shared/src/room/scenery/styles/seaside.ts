@@ -29,9 +29,11 @@ const TILE_INSET = `
   ..b..`;
 
 const STENCIL_FISH = `
-  .wwww..w
-  wbwwwwww
-  .wwww..w`;
+  ..www....
+  .wwwww.ww
+  wbwwwwww.
+  .wwwww.ww
+  ..www....`;
 
 const LIFEBUOY = `
   .....eeeeeee.....
@@ -119,7 +121,7 @@ function paintWall(paint: Painter): void {
   const fish = fromGrid(STENCIL_FISH, { w: SHIPLAP.light, b: NAVY.edge });
   for (const x of paint.across(12)) paint.ellipse(x, 66, 12, 8, NAVY.light);
   for (const x of paint.across(24, 2)) {
-    paint.stamp(fish, x, cycle([76, 78], x / 24));
+    paint.stamp(fish, x, cycle([75, 77], x / 24));
   }
   const { edge, shade, base, light } = WHITEWASH;
   paint.moulding(65, [edge, light, base, shade, NAVY.shade]);
@@ -128,7 +130,7 @@ function paintWall(paint: Painter): void {
 
 function paintPorthole(paint: Painter, ambience: Ambience): void {
   const { bands } = skyOf(ambience);
-  paint.ellipse(-12, -12, 27, 27, WHITEWASH.shade);
+
   paint.ellipse(-13, -13, 26, 26, BRASS.edge);
   paint.ellipse(-12, -12, 24, 24, BRASS.shade);
   paint.ellipse(-12, -12, 23, 23, BRASS.base);
@@ -145,7 +147,7 @@ function paintPorthole(paint: Painter, ambience: Ambience): void {
   }
 }
 
-function paintGable(paint: Painter, ambience: Ambience): void {
+function paintGable(paint: Painter): void {
   paint.band(paint.top, -paint.top, WHITEWASH.base);
   paint.band(paint.top, -44 - paint.top, NAVY.light);
   for (const x of paint.across(12)) {
@@ -153,7 +155,6 @@ function paintGable(paint: Painter, ambience: Ambience): void {
     paint.rect(x, -44, 1, 44, WHITEWASH.shade);
   }
   paintBeam(paint, -50, NAVY);
-  paintPorthole(paint.from(96, -21), ambience);
 }
 
 function paintTiles(paint: Painter): void {
@@ -209,8 +210,9 @@ function paintFinds(paint: Painter): void {
 function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
   paintBunting(paint, 0, -41);
   paintBunting(paint, 112, -41);
-  paintBunting(paint, 110, 3);
+  paintBunting(paint, 110, 4);
   paintFinds(paint);
+  paintPorthole(paint.from(96, -21), ambience);
   return [58, 150].map(x => {
     paint.grid(x - 4, -15, SHIP_LANTERN, {
       e: teal[0],
@@ -218,7 +220,7 @@ function paintCharms(paint: Painter, ambience: Ambience): Pool[] {
       y: lampColor(ambience, SHIPLAP.base),
       w: lampColor(ambience, cream[4], cream[4]),
     });
-    return { x, y: -8, radiusX: 25, radiusY: 24, bottom: 6, strength: 2 };
+    return { x, y: -8, radiusX: 19, radiusY: 19, bottom: 6, strength: 2 };
   });
 }
 
@@ -231,9 +233,9 @@ export const SEASIDE: Background = {
   },
   window: { frame: WHITEWASH, sill: WHITEWASH, uprights: [32], rails: [] },
   curtains: { cloth: NAVY, stripe: WHITEWASH, tie: BRASS, rod: PINE },
-  paintShell(paint, ambience) {
+  paintShell(paint) {
     paintWall(paint);
-    paintGable(paint, ambience);
+    paintGable(paint);
     paintTiles(paint);
     paintDoor(paint, TEAL, WHITEWASH);
     paintPosts(paint, 0, WHITEWASH);
