@@ -5,7 +5,7 @@ import { DAY, HOUR, localTime, MINUTE, nextMidnight } from '../time/localTime';
 import { BEHAVIOURS, type BehaviourId } from './behaviours/catalog';
 import type { PlacedItem } from './furniture/types';
 import { cheapest } from './simulation/cheapest';
-import { friendship } from './simulation/friendship';
+import { friendship, hashOf } from './simulation/friendship';
 import { RoomSimulation } from './simulation/roomSimulation';
 import type { ActivityRecord, RoomCat, RoomSetup } from './simulation/types';
 
@@ -31,9 +31,10 @@ type DiarySetup = Omit<RoomSetup, 'onActivity'>;
 
 // These two bound the work, whatever the hour and however many cats there are.
 const MOST_COMPANIONS = 2;
-const WATCHED_EACH_HOUR = 8 * MINUTE;
+const WATCHED_EACH_HOUR = 5 * MINUTE;
 
 const ENTRIES_PER_DAY_PART = 2;
+const COMMONPLACE_SHARE = 15;
 
 function withCompanions(cat: RoomCat, cats: readonly RoomCat[]): RoomCat[] {
   const companions = cats
@@ -56,7 +57,7 @@ function watchDay(cat: RoomCat, setup: DiarySetup) {
   const parts: { dayPart: DayPart; records: ActivityRecord[] }[] = [];
   const simulation = new RoomSimulation({
     ...setup,
-    seed: setup.seed + Math.floor(midnight / HOUR),
+    seed: setup.seed + hashOf(cat.id) + Math.floor(midnight / HOUR),
     at: midnight,
     cats: withCompanions(cat, setup.cats),
     onActivity: record => {
@@ -106,7 +107,10 @@ function newsworthiness(record: ActivityRecord): number {
     interests.length === 0 &&
     !need &&
     record.partnerId === null;
-  return (lengthOf(record) / Math.sqrt(1 + share)) * (isIdling ? 0.3 : 1);
+  return (
+    (lengthOf(record) / (1 + Math.min(share, COMMONPLACE_SHARE))) *
+    (isIdling ? 0.3 : 1)
+  );
 }
 
 function spotOf(

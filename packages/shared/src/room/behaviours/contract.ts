@@ -3,7 +3,7 @@
 import type { Interest, Trait } from '../../personality/types';
 import type { Temperature } from '../ambience';
 import { findPartner } from '../simulation/friendship';
-import type { Gait, Script } from '../simulation/script';
+import { Script, type Gait } from '../simulation/script';
 import type { Seat } from '../simulation/seats';
 import type { Cat, Room } from '../simulation/state';
 import { floorForTwo } from './places';
@@ -22,8 +22,8 @@ export interface Turn {
   /** The item that the cat was sent to. */
   itemId: string | undefined;
   isAvailable(other: Cat): boolean;
-  /** Calls another cat away to join in, and returns its script. */
-  invite(other: Cat): Script;
+  /** Set by a plan that calls another cat away to join in. */
+  guest: Script | undefined;
 }
 
 export interface Behaviour {
@@ -71,7 +71,8 @@ export function together(
     const seats = other && floorForTwo(turn, other);
     if (!other || !seats) return false;
 
-    const partner = turn.invite(other);
+    const partner = new Script(turn.room, other);
+    turn.guest = partner;
     const pose = behaviour.pace === 'lively' ? 'crouch' : 'sit';
     script.goTo(seats.own).face(seats.partner.point);
     partner.goTo(seats.partner).face(seats.own.point).waitFor(script, pose);

@@ -57,7 +57,7 @@ function rollTarget({ seating, random }: Room, from: Point): Point {
   return (
     cheapest(
       inReach,
-      cell => seating.restingCost(cell, 0) + random() * LONGEST_ROLL
+      cell => seating.restingCost(cell) + random() * LONGEST_ROLL
     )?.point ?? from
   );
 }

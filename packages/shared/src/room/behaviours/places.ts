@@ -16,7 +16,7 @@ import type { FindSeat, Turn } from './contract';
 
 type Seeker = Pick<Turn, 'room' | 'cat'>;
 /** In pixels of extra walking; Infinity rules the cell out. */
-type CellCost = (cell: Cell, crowding: number) => number;
+type CellCost = (cell: Cell) => number;
 
 /** Where the cats take the user to be. */
 export const FRONT: Point = { x: ROOM_WIDTH / 2, y: ROOM_HEIGHT };
@@ -25,20 +25,22 @@ const BODY_LIFT = 6;
 
 function bestCell({ room, cat }: Seeker, costOf: CellCost): Cell | undefined {
   const { seating } = room;
-  const crowdingAt = seating.crowdingFor(cat.id);
-  return cheapest(seating.floor.cells, cell => {
-    const crowding = crowdingAt(cell);
-    return seating.restingCost(cell, crowding) + costOf(cell, crowding);
-  });
+  return seating.without(cat.id, () =>
+    cheapest(
+      seating.floor.cells,
+      cell => seating.restingCost(cell) + costOf(cell)
+    )
+  );
 }
 
 /** Clear floor near the point. A greater `pull` puts up with more to be near. */
-export function floorNear(seeker: Seeker, point: Point, pull = 1): Seat {
-  const { seating } = seeker.room;
-  const cell =
-    bestCell(seeker, each => pull * distance(each.point, point)) ??
-    seating.floor.nearestCell(point);
-  return seating.seatIn(cell, seeker.cat.id);
+export function floorNear(
+  { room: { seating }, cat }: Seeker,
+  point: Point,
+  pull = 1
+): Seat {
+  const cell = seating.without(cat.id, () => seating.bestCellNear(point, pull));
+  return seating.seatIn(cell ?? seating.floor.nearestCell(point), cat.id);
 }
 
 /** Bold cats favour the front of the room, and shy ones the back. */
@@ -82,7 +84,6 @@ export function onTheSpot(turn: Turn): Seat {
 export function hereabouts(turn: Turn): Seat {
   const {
     room,
-    cat,
     script: { seat },
   } = turn;
   const isPerched = seat.place === 'on' || seat.place === 'sill';
@@ -91,7 +92,7 @@ export function hereabouts(turn: Turn): Seat {
     seat.key !== null &&
     seat.itemId === null &&
     cell &&
-    room.seating.crowdingFor(cat.id)(cell) === 0;
+    room.seating.crowdingAt(cell) === OVERLAP.same;
   return (isPerched || hasClearFloor) && isUsable(turn, seat)
     ? seat
     : nearbyFloor(turn);
@@ -148,13 +149,14 @@ export function inSunbeam(turn: Turn): Seat | undefined {
     conditions.ambience.sunStep
   );
   const favouriteY = top + random() * (bottom - top);
-  const cell = bestCell(turn, ({ point }, crowding) => {
+  const cell = bestCell(turn, each => {
+    const { point } = each;
     const down = (point.y - BODY_LIFT - top) / (bottom - top);
     const offCentre = Math.abs(
       point.x - (topLeft + (bottomLeft - topLeft) * down + width / 2)
     );
     const isLit = down >= 0 && down <= 1 && offCentre < width / 2;
-    return isLit && crowding < OVERLAP.same
+    return isLit && seating.crowdingAt(each) < OVERLAP.same
       ? offCentre + Math.abs(point.y - favouriteY)
       : Infinity;
   });
@@ -171,6 +173,10 @@ export function hidingPlace(turn: Turn): Seat {
   );
 }
 
+function rightOf(cell: Cell): Cell | undefined {
+  return cellAt(cell.column + 1, cell.row);
+}
+
 /** Two cells side by side, about half way between the two cats. */
 export function floorForTwo(
   turn: Turn,
@@ -180,15 +186,14 @@ export function floorForTwo(
   const here = turn.script.seat.entry;
   const there = seating.seatOf(partner.id)?.entry ?? here;
   const halfWay = { x: (here.x + there.x) / 2, y: (here.y + there.y) / 2 };
-  const crowdingAt = seating.crowdingFor(partner.id);
-  const rightOf = (cell: Cell) => cellAt(cell.column + 1, cell.row);
-  const left = bestCell(turn, cell => {
-    const next = rightOf(cell);
-    return next && seating.floor.has(next)
-      ? seating.restingCost(next, crowdingAt(next)) +
-          distance(cell.point, halfWay)
-      : Infinity;
-  });
+  const left = seating.without(partner.id, () =>
+    bestCell(turn, cell => {
+      const next = rightOf(cell);
+      return next && seating.floor.has(next)
+        ? seating.restingCost(next) + distance(cell.point, halfWay)
+        : Infinity;
+    })
+  );
   const right = left && rightOf(left);
   if (!left || !right) return undefined;
   const [ownCell, partnerCell] =

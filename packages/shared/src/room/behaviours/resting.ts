@@ -15,7 +15,7 @@ import {
 const NAP = { pace: 'asleep', need: 'sleep', seconds: 170 } as const;
 const CURL = {
   pace: 'asleep',
-  share: 62,
+  share: 48,
   seconds: 170,
   weather: { cold: 1, mild: 0, hot: 0 },
 } as const;

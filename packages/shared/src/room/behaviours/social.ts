@@ -10,7 +10,7 @@ export const SOCIAL = {
   playFight: {
     ...GAME,
     interests: ['wrestling'],
-    share: 1.5,
+    share: 2.2,
     seconds: 8,
     traits: { energy: 2, mischief: 2, catSociability: 1.5 },
     plan: together(({ script, seconds }, partner) => {
@@ -28,7 +28,7 @@ export const SOCIAL = {
   chase: {
     ...GAME,
     interests: [],
-    share: 1.8,
+    share: 2.5,
     seconds: 10,
     traits: { energy: 2.5, catSociability: 3 },
     plan: together(({ room, script, seconds }, partner) => {

@@ -2,7 +2,7 @@
 
 import { SECOND } from '../../time/localTime';
 import { BEHAVIOURS, type BehaviourId } from '../behaviours/catalog';
-import type { Behaviour } from '../behaviours/contract';
+import type { Behaviour, Pace, Turn } from '../behaviours/contract';
 import { Script } from './script';
 import { placeInterests } from './seats';
 import type { Cat, Room } from './state';
@@ -18,6 +18,19 @@ interface Request {
 const LIKED_LENGTH = 1.4;
 /** How much of its activity a cat may have behind it when it first appears. */
 const MOST_DONE_ON_ENTRY = 0.4;
+
+const MOST_CATS_AT_FULL_PACE = 5;
+const MOST_EASE = 2.2;
+
+/** Life slows down in a crowd, which would otherwise be too busy to follow. */
+function crowdEase({ cats }: Room, pace: Pace): number {
+  if (pace === 'lively') return 1;
+  const ease = Math.min(
+    Math.max(1, cats.length / MOST_CATS_AT_FULL_PACE),
+    MOST_EASE
+  );
+  return pace === 'asleep' ? ease * ease : ease;
+}
 
 export function usualSeconds(cat: Cat, behaviour: Behaviour): number {
   return (
@@ -88,8 +101,9 @@ export function startActivity(
   { mostSeconds = Infinity, itemId }: Request = {}
 ): boolean {
   const behaviour = BEHAVIOURS[behaviourId];
+  const ease = behaviour.share > 0 ? crowdEase(room, behaviour.pace) : 1;
   const seconds =
-    Math.min(usualSeconds(cat, behaviour), mostSeconds) *
+    Math.min(usualSeconds(cat, behaviour) * ease, mostSeconds) *
     (0.7 + 0.6 * room.random());
   const script = new Script(room, cat);
   if (script.isOffstage) {
@@ -97,22 +111,18 @@ export function startActivity(
       room.random() * MOST_DONE_ON_ENTRY * seconds * SECOND
     );
   }
-  let guest: Script | undefined;
-  const invite = (partner: Cat) => (guest = new Script(room, partner));
-
-  if (
-    !behaviour.plan({
-      room,
-      cat,
-      behaviour,
-      script,
-      seconds,
-      itemId,
-      isAvailable,
-      invite,
-    })
-  )
-    return false;
+  const turn: Turn = {
+    room,
+    cat,
+    behaviour,
+    script,
+    seconds,
+    itemId,
+    isAvailable,
+    guest: undefined,
+  };
+  if (!behaviour.plan(turn)) return false;
+  const { guest } = turn;
   adopt(room, script, behaviourId, guest?.cat);
   if (guest) adopt(room, guest, behaviourId, cat);
   return true;

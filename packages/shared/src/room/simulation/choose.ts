@@ -1,6 +1,6 @@
 // Decides what a cat does next, by habit, need and chance.
 
-import type { Personality } from '../../personality/types';
+import type { Interest, Personality } from '../../personality/types';
 import { pickWeighted } from '../../random/random';
 import {
   BEHAVIOUR_IDS,
@@ -8,14 +8,15 @@ import {
   SEQUELS,
   type BehaviourId,
 } from '../behaviours/catalog';
-import type { Behaviour, Need } from '../behaviours/contract';
+import type { Need } from '../behaviours/contract';
 import { isAsleep, startActivity, usualSeconds } from './activity';
 import type { Cat, Room } from './state';
 import { leaning, likesAny, urge } from './temperament';
 
 interface Option {
   id: BehaviourId;
-  behaviour: Behaviour;
+  interests: readonly Interest[];
+  isNap: boolean;
   /** Weights by time spent, and by how often it must start to fill that time. */
   share: number;
   frequency: number;
@@ -45,7 +46,8 @@ function optionsFor({ conditions }: Room, cat: Cat): Option[] {
     const share = leaning(cat, behaviour, conditions);
     return {
       id,
-      behaviour,
+      interests: behaviour.interests,
+      isNap: behaviour.pace === 'asleep',
       share,
       frequency: share / (usualSeconds(cat, behaviour) + USUAL_TRAVEL_SECONDS),
       need: likesAny(cat, behaviour.interests) ? undefined : behaviour.need,
@@ -72,33 +74,27 @@ function startOneOf(
   const naps = napFactor(room, cat);
   // A glance into the room is likelier to catch a long activity than a short one.
   const isEntering = cat.steps.length === 0;
-  const weightOf = ({ behaviour, share, frequency, need }: Option) =>
-    (isEntering ? share : frequency) *
-    (need ? urge(cat, need, room.now) : 1) *
-    (behaviour.pace === 'asleep' ? naps : 1);
-
-  const drawn = pickWeighted(room.random, options, weightOf);
-  if (!drawn) return false;
-  return (
-    startActivity(room, cat, drawn.id, { mostSeconds }) ||
-    startOneOf(
-      room,
-      cat,
-      options.filter(option => option !== drawn),
-      mostSeconds
-    )
+  const drawn = pickWeighted(
+    room.random,
+    options,
+    option =>
+      (isEntering ? option.share : option.frequency) *
+      (option.need ? urge(cat, option.need, room.now) : 1) *
+      (option.isNap ? naps : 1)
   );
+  if (!drawn) return false;
+  if (startActivity(room, cat, drawn.id, { mostSeconds })) return true;
+  const others = options.filter(option => option !== drawn);
+  return startOneOf(room, cat, others, mostSeconds);
 }
 
 /** Prefers what shows two habits at once, such as sunning at the window. */
 function showHabit(room: Room, cat: Cat): boolean {
   const habits = cat.habitsToShow;
-  if (habits.length === 0 || room.now > cat.showsHabitsUntil) return false;
   return [2, 1].some(count => {
     const showing = optionsFor(room, cat).filter(
-      ({ behaviour }) =>
-        behaviour.interests.filter(each => habits.includes(each)).length ===
-        count
+      ({ interests }) =>
+        interests.filter(each => habits.includes(each)).length === count
     );
     return startOneOf(
       room,
@@ -109,9 +105,27 @@ function showHabit(room: Room, cat: Cat): boolean {
   });
 }
 
+/** A cat that cares nothing for a seat gives it up to one with the habit. */
+function makeWayFor(room: Room, cat: Cat): boolean {
+  const occupant = room.cats.find(other => {
+    const uses = room.seating.seatOf(other.id)?.uses ?? [];
+    const wanted = cat.habitsToShow.filter(habit => uses.includes(habit));
+    return (
+      wanted.length > 0 &&
+      !likesAny(other, other.activity?.interests ?? []) &&
+      other !== cat
+    );
+  });
+  return occupant !== undefined && startActivity(room, occupant, 'wander');
+}
+
 export function chooseActivity(room: Room, cat: Cat): void {
   const sequel = cat.activity && SEQUELS[cat.activity.behaviourId];
   if (sequel && startActivity(room, cat, sequel)) return;
+  if (cat.habitsToShow.length > 0 && room.now < cat.showsHabitsUntil) {
+    if (showHabit(room, cat)) return;
+    if (makeWayFor(room, cat) && showHabit(room, cat)) return;
+  }
   // Sitting about is always possible, so the draw cannot come up empty.
-  if (!showHabit(room, cat)) startOneOf(room, cat, optionsFor(room, cat));
+  startOneOf(room, cat, optionsFor(room, cat));
 }

@@ -5,13 +5,13 @@ import { aStar, type PathFinder } from 'ngraph.path';
 import type { Point } from '../../pixels/image';
 import { furnitureKind } from '../furniture/catalog';
 import type { PlacedItem } from '../furniture/types';
-import { footprint } from '../layout';
+import { footprint, type Bounds } from '../layout';
 import { cellAt, CELLS, cellsWithin, cellUnder, type Cell } from './cells';
 import { cheapest } from './cheapest';
 import { distance } from './motion';
 
-/** Pixels kept between a walking cat's middle and the side of an item. */
-const CLEARANCE = 6;
+/** Pixels kept between a walking cat's feet and an item. */
+const CLEARANCE = { x: 6, y: 0.5 };
 
 function neighbours({ column, row }: Cell): (Cell | undefined)[] {
   return [
@@ -23,11 +23,10 @@ function neighbours({ column, row }: Cell): (Cell | undefined)[] {
 }
 
 /** Cats keep to the largest stretch of floor, so none is ever walled in. */
-function largestOpenArea(items: readonly PlacedItem[]): Cell[] {
+function largestOpenArea(obstacles: readonly Bounds[]): Cell[] {
   const unvisited = new Set(CELLS);
-  items
-    .filter(item => furnitureKind(item.catalogId).layer === 'floor')
-    .flatMap(item => cellsWithin(footprint(item)))
+  obstacles
+    .flatMap(bounds => cellsWithin(bounds))
     .forEach(cell => unvisited.delete(cell));
 
   let largest: Cell[] = [];
@@ -44,6 +43,22 @@ function largestOpenArea(items: readonly PlacedItem[]): Cell[] {
   return largest;
 }
 
+function brushesAgainst(bounds: Bounds, from: Point, to: Point): boolean {
+  const halfWidth = (bounds.right - bounds.left) / 2 + CLEARANCE.x;
+  const halfHeight = (bounds.bottom - bounds.top) / 2 + CLEARANCE.y;
+  const reachX = (to.x - from.x) / 2;
+  const reachY = (to.y - from.y) / 2;
+  const apartX = from.x + reachX - (bounds.left + bounds.right) / 2;
+  const apartY = from.y + reachY - (bounds.top + bounds.bottom) / 2;
+  // They touch unless there is a gap along x, along y or across the line.
+  return (
+    Math.abs(apartX) < halfWidth + Math.abs(reachX) &&
+    Math.abs(apartY) < halfHeight + Math.abs(reachY) &&
+    Math.abs(apartX * reachY - apartY * reachX) <
+      halfWidth * Math.abs(reachY) + halfHeight * Math.abs(reachX)
+  );
+}
+
 function withoutStraightRuns(points: readonly Point[]): Point[] {
   return points.filter((_, index) => {
     const before = points[index - 1];
@@ -54,12 +69,16 @@ function withoutStraightRuns(points: readonly Point[]): Point[] {
 
 export class Floor {
   readonly cells: readonly Cell[];
+  private readonly obstacles: readonly Bounds[];
   private readonly isOpenByIndex = CELLS.map(() => false);
   private readonly knownTurns = new Map<number, Point[]>();
   private finder: PathFinder<Cell> | undefined;
 
   constructor(items: readonly PlacedItem[]) {
-    this.cells = largestOpenArea(items);
+    this.obstacles = items
+      .filter(item => furnitureKind(item.catalogId).layer === 'floor')
+      .map(footprint);
+    this.cells = largestOpenArea(this.obstacles);
     for (const cell of this.cells) this.isOpenByIndex[cell.index] = true;
   }
 
@@ -81,14 +100,7 @@ export class Floor {
   }
 
   isClearBetween(from: Point, to: Point): boolean {
-    const samples = Math.ceil(distance(from, to) / CLEARANCE) || 1;
-    for (let sample = 0; sample <= samples; sample++) {
-      const x = from.x + ((to.x - from.x) * sample) / samples;
-      const y = from.y + ((to.y - from.y) * sample) / samples;
-      if (!this.isOpenAt(x - CLEARANCE, y) || !this.isOpenAt(x + CLEARANCE, y))
-        return false;
-    }
-    return true;
+    return !this.obstacles.some(bounds => brushesAgainst(bounds, from, to));
   }
 
   /** The end of each straight leg of the way, with `to` last. */

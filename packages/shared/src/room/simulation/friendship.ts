@@ -9,7 +9,7 @@ import type { RoomCat } from './types';
 /** A cat in a crowd considers only this many others. */
 const MOST_CONSIDERED = 8;
 
-function hashOf(text: string): number {
+export function hashOf(text: string): number {
   let hash = 0;
   for (let index = 0; index < text.length; index++) {
     hash = Math.imul(hash ^ text.charCodeAt(index), 0x9e3779b1);

@@ -115,7 +115,7 @@ function souvenir(
     const nearby = others.filter(
       other => distance(other.view.motion.to, each.point) < 2 * CELL
     );
-    return seating.restingCost(each, nearby.length) + random() * CELL;
+    return seating.restingCost(each) + (nearby.length + random()) * CELL;
   });
   return (
     cell && {

@@ -5,7 +5,7 @@ import type { Facing } from '../../cats/look';
 import type { Point } from '../../pixels/image';
 import { SECOND } from '../../time/localTime';
 import { FLOOR_TOP, ROOM_HEIGHT, ROOM_WIDTH } from '../geometry';
-import { distance, motionBetween, positionAt, type Position } from './motion';
+import { distance, positionAt, type Position } from './motion';
 import { floorSeat, type Seat } from './seats';
 import type { Cat, Room, Step } from './state';
 import { traitFactor } from './temperament';
@@ -202,16 +202,20 @@ export class Script {
     this.face(to.point);
     const ms = Math.max(1, Math.round(seconds * SECOND));
     const support = arc === 0 ? footing : undefined;
-    const segment: Segment = Object.assign(
-      motionBetween(this.position, to, this.at, ms, arc),
-      {
-        animation,
-        facing: this.facing,
-        place: support?.place ?? ('air' as const),
-        itemId: support && support.place !== 'floor' ? support.itemId : null,
-        effect,
-      }
-    );
+    const segment: Segment = {
+      startAt: this.at,
+      endAt: this.at + ms,
+      from: this.position.point,
+      to: to.point,
+      arc,
+      fromDepth: this.position.depth,
+      toDepth: to.depth,
+      animation,
+      facing: this.facing,
+      place: support?.place ?? 'air',
+      itemId: support && support.place !== 'floor' ? support.itemId : null,
+      effect,
+    };
     this.steps.push({ segment, footing });
     this.at = segment.endAt;
     this.position = to;

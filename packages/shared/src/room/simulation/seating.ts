@@ -1,5 +1,6 @@
 // Who holds which seat in one layout, and how crowded each cell of floor is.
 
+import type { Point } from '../../pixels/image';
 import type { PlacedItem } from '../furniture/types';
 import { cellAt, CELLS, cellUnder, type Cell } from './cells';
 import { Floor } from './floor';
@@ -13,16 +14,22 @@ const COST_PER_OVERLAP = 20;
 const COST_IN_THE_WAY = 70;
 const COST_BEHIND_FURNITURE = 45;
 
-function overlap(a: Cell, b: Cell): number {
-  const across = Math.abs(a.column - b.column);
-  const down = Math.abs(a.row - b.row);
-  if (across > 1 || down > 1) return 0;
-  if (down === 0) return across === 0 ? OVERLAP.same : OVERLAP.beside;
-  return across === 0 ? OVERLAP.inLine : OVERLAP.corner;
-}
+/** For each cell, the cells that a cat in it covers. */
+const COVERED = CELLS.map(({ column, row }) =>
+  [
+    [OVERLAP.corner, OVERLAP.inLine, OVERLAP.corner],
+    [OVERLAP.beside, OVERLAP.same, OVERLAP.beside],
+    [OVERLAP.corner, OVERLAP.inLine, OVERLAP.corner],
+  ].flatMap((overlaps, down) =>
+    overlaps.flatMap((overlap, across) => {
+      const cell = cellAt(column + across - 1, row + down - 1);
+      return cell ? [{ index: cell.index, overlap }] : [];
+    })
+  )
+);
 
-function cellOf(seat: Seat | undefined): Cell | undefined {
-  return seat && cellUnder(seat.point.x, seat.point.y);
+function cellOf(seat: Seat): Cell | undefined {
+  return cellUnder(seat.point.x, seat.point.y);
 }
 
 export class Seating {
@@ -69,15 +76,44 @@ export class Seating {
     this.addCrowding(seat, -1);
   }
 
-  /** Tells how much the other cats cover a cell, as a sum of `OVERLAP`s. */
-  crowdingFor(catId: string): (cell: Cell) => number {
-    const own = cellOf(this.seatOf(catId));
-    return cell =>
-      (this.crowding[cell.index] ?? 0) - (own ? overlap(own, cell) : 0);
+  /** How much cats cover the cell, as a sum of `OVERLAP`s. */
+  crowdingAt(cell: Cell): number {
+    return this.crowding[cell.index] ?? 0;
   }
 
-  restingCost(cell: Cell, crowding: number): number {
-    return crowding * COST_PER_OVERLAP + (this.layoutCosts[cell.index] ?? 0);
+  restingCost(cell: Cell): number {
+    return (
+      this.crowdingAt(cell) * COST_PER_OVERLAP +
+      (this.layoutCosts[cell.index] ?? 0)
+    );
+  }
+
+  /** Looks at the floor as it would be once the cat has got up. */
+  without<T>(catId: string, look: () => T): T {
+    const seat = this.seatOf(catId);
+    if (seat) this.addCrowding(seat, -1);
+    const result = look();
+    if (seat) this.addCrowding(seat, 1);
+    return result;
+  }
+
+  /** A greater `pull` puts up with more to be near the point. */
+  bestCellNear({ x, y }: Point, pull: number): Cell | undefined {
+    // The simulation's hottest loop, so it takes no callback.
+    let best: Cell | undefined;
+    let lowest = Infinity;
+    for (const cell of this.floor.cells) {
+      const across = cell.point.x - x;
+      const down = cell.point.y - y;
+      const cost =
+        this.restingCost(cell) +
+        pull * Math.sqrt(across * across + down * down);
+      if (cost < lowest) {
+        best = cell;
+        lowest = cost;
+      }
+    }
+    return best;
   }
 
   /** A free slot of the cell, or standing room when it has none left. */
@@ -106,13 +142,8 @@ export class Seating {
   private addCrowding(seat: Seat, sign: 1 | -1): void {
     const centre = cellOf(seat);
     if (!centre) return;
-    for (let down = -1; down <= 1; down++) {
-      for (let across = -1; across <= 1; across++) {
-        const cell = cellAt(centre.column + across, centre.row + down);
-        if (!cell) continue;
-        this.crowding[cell.index] =
-          (this.crowding[cell.index] ?? 0) + sign * overlap(centre, cell);
-      }
+    for (const { index, overlap } of COVERED[centre.index] ?? []) {
+      this.crowding[index] = (this.crowding[index] ?? 0) + sign * overlap;
     }
   }
 }

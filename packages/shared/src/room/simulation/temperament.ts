@@ -21,15 +21,16 @@ export const NEED_RETURNS_IN: Record<Need, number> = {
 };
 
 const LIKED = { anyTime: 15, atItsTime: 40, atOtherTimes: 1.5 };
+const TWO_HABITS_AT_ONCE = 6;
 const IN_ACTIVE_HOURS: Record<Pace, number> = {
   asleep: 0.25,
   calm: 1,
-  lively: 2.5,
+  lively: 4,
 };
 const IN_QUIET_HOURS: Record<Pace, number> = {
   asleep: 1.6,
   calm: 1,
-  lively: 0.6,
+  lively: 0.5,
 };
 const AT_NIGHT: Record<Pace, number> = { asleep: 1.4, calm: 1, lively: 0.9 };
 /** Cold and heat have naps of their own, which crowd out the usual ones. */
@@ -86,13 +87,13 @@ export function fondness(
     interests.includes(habit)
   );
   if (timely.length === 0) return LIKED.atOtherTimes;
-  return timely.reduce(
-    (sum, habit) =>
-      sum +
-      (cat.personality.habitTimes[habit]?.length
-        ? LIKED.atItsTime
-        : LIKED.anyTime),
-    0
+  const isItsTime = timely.some(
+    habit => cat.personality.habitTimes[habit]?.length
+  );
+  // Two habits at once, such as the sun at the window, beat either one alone.
+  return (
+    (isItsTime ? LIKED.atItsTime : LIKED.anyTime) *
+    (timely.length > 1 ? TWO_HABITS_AT_ONCE : 1)
   );
 }
 
