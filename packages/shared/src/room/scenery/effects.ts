@@ -143,7 +143,10 @@ export const FISH_COIN = fromGrid(
   }
 );
 
-/** Drawn at `WINDOW`, behind the cats. Null when the air is still. */
+/**
+ * Shown at `WINDOW`, behind the cats; null when the air is still.
+ * Every call draws anew, so keep the clip while the ambience lasts.
+ */
 export function windowWeather(
   backgroundId: BackgroundId,
   ambience: Ambience

@@ -86,7 +86,7 @@ export const TONES = {
   lampFar: rampTone('#181228 #2e2344 #503c64 #76587e #9e84a4', 0.38),
   lampNear: rampTone('#20142a #422a40 #724e5c #a67c7a #d2aa9c', 0.46),
   lampCore: rampTone('#261626 #50303a #8c5e54 #cc9e7e #eec89c', 0.52),
-  furnitureDark: rampTone('#08061c #2c284e #504a80 #7670ac #a6a2d6', 0.54),
+  furnitureDark: rampTone('#08061c #2c284e #544e82 #8078b0 #b0aada', 0.58),
   furnitureLit: rampTone('#160e22 #40324a #746470 #b8a090 #fff0c8', 0.9),
   catTwilight: filterTone(1, 0.96, 0.95),
   catNight: rampTone('#0a0814 #383446 #7c7888 #bebac6 #f4eef4', 0.92),
