@@ -3,10 +3,11 @@
 
 import { findVerdicts } from './reader/attitudes';
 import { findClaims, type Claim } from './reader/claims';
+import { inContext } from './reader/context';
 import { findCues } from './reader/cues';
 import { hasJapanese } from './reader/lexicons';
 import { applyNegations } from './reader/negation';
-import { findStandings } from './reader/standing';
+import { findBackground, findStandings } from './reader/standing';
 import { findRoutines, type Routine } from './reader/times';
 import { tokenize } from './reader/tokens';
 import { DAY_PARTS, INTERESTS, TRAITS, type Personality } from './types';
@@ -26,15 +27,16 @@ export function readPersonality({
   const fields = texts.map(tokens =>
     applyNegations(findCues(tokens, amidJapanese))
   );
-  const isLate = fields.flat().some(cue => cue.meaning.kind === 'late');
+  const background = findBackground(fields.flat());
 
   const claims: Claim[] = [];
   const routines: Routine[] = [];
   for (const cues of fields) {
     const verdicts = findVerdicts(cues);
-    const standings = findStandings(cues, verdicts, isLate);
-    claims.push(...findClaims(cues, verdicts, standings));
-    routines.push(...findRoutines(cues, standings));
+    const standings = findStandings(cues, verdicts, background);
+    const timed = findRoutines(cues, standings);
+    claims.push(...findClaims(inContext(cues, timed), verdicts, standings));
+    routines.push(...timed);
   }
   return summarize(claims, routines);
 }

@@ -105,9 +105,11 @@ function objectsOf(search: Search): number[] {
   return earlier === undefined ? [] : listFrom(cues, earlier, -1);
 }
 
-function isJudged({ taken }: Search, at: number): boolean {
+function isJudged({ cues, source, taken }: Search, at: number): boolean {
   const verdict = taken.get(at);
-  return verdict !== undefined && !isMereUse(verdict);
+  if (!verdict || isMereUse(verdict)) return false;
+  const between = cues.slice(verdict.source, source);
+  return !between.some(cue => cue.meaning.kind === 'now');
 }
 
 /** In "lies on the sofa and won't play", the sofa has a verb already. */
@@ -125,8 +127,17 @@ function followsItsTopic(search: Search): boolean {
   const topic = cues[source - 1];
   const next = cues[source + 1];
   if (topic?.meaning.kind !== 'interest' || isAct(topic)) return false;
-  if (taken.has(source - 1) || !next) return false;
-  return next.distance > 0 || (search.attitude === 'use' && !isObject(next));
+  // A verb that continues an earlier refusal has no claim on this topic.
+  const verb = taken.get(source - 1)?.source;
+  const isTaken = verb !== undefined && !cues[verb - 1]?.negated;
+  if (isTaken || isJudged(search, source - 1) || !next) return false;
+  const hasObjectAhead =
+    next.distance === 0 && !next.afterAdverb && isObject(next);
+  return (
+    !hasObjectAhead ||
+    search.attitude === 'use' ||
+    cues[source + 2]?.meaning.kind === 'attitude'
+  );
 }
 
 const isSocial = ({ attitude }: Search) =>
@@ -147,6 +158,7 @@ function nearestObject(
     const cue = cues[at];
     distance += cues[direction > 0 ? at : at + 1]?.distance ?? 0;
     if (!cue || distance > REACH || endsClause(cue)) break;
+    if (direction > 0 && cue.afterAdverb && search.attitude === 'use') break;
     if (isSocial(search) ? isCompany(cue) : isObject(cue)) return at;
     if (cue.meaning.kind === 'trait') {
       // "Hates to cuddle" turns the trait round.
@@ -174,6 +186,9 @@ function objectOfEarlierClause(search: Search): number | undefined {
     distance += cues[at + 1]?.distance ?? 0;
     if (!cue || distance > REACH_INTO_EARLIER_CLAUSE) break;
     const { kind } = cue.meaning;
+    // "Cuddly? Nope."
+    if (kind === 'trait' && at === source - 2 && isCurtAnswer(search))
+      return at;
     if (kind === 'trait' || (kind === 'stop' && isSocial(search))) break;
     revised ||= kind === 'now' || kind === 'thisCat';
     if (!isObject(cue)) continue;
@@ -181,4 +196,19 @@ function objectOfEarlierClause(search: Search): number | undefined {
     return revised || isFree(search, at) ? at : undefined;
   }
   return undefined;
+}
+
+function isCurtAnswer({
+  cues,
+  cue,
+  source,
+  direction,
+  attitude,
+}: Search): boolean {
+  return (
+    attitude === 'dislike' &&
+    direction < 0 &&
+    cue.distance === 0 &&
+    cues[source - 1]?.firstWord === '?'
+  );
 }

@@ -72,9 +72,12 @@ export function findClaims(
 }
 
 function claimOfMention(
-  { meaning, negated }: Cue,
+  { meaning, negated, doubtful, latin }: Cue,
   isUsed: boolean
 ): Claim | undefined {
+  const isBareThing =
+    meaning.kind === 'interest' && meaning.form === 'thing' && !isUsed;
+  if (doubtful && (latin || isBareThing)) return undefined;
   if (meaning.kind === 'trait') {
     const positive = (meaning.level === 'high') !== negated;
     return { about: meaning.trait, positive, strength: STATED };
@@ -106,7 +109,9 @@ function claimOfVerdict(cue: Cue, verdict: Verdict): Claim | undefined {
     case 'topic':
       return claimOfTopic(meaning.topic, verdict);
     case 'otherCat':
-      return claimOfTopic('cats', verdict);
+      return verdict.attitude === 'use'
+        ? undefined
+        : claimOfTopic('cats', verdict);
     default:
       return undefined;
   }

@@ -3,8 +3,8 @@
 
 import type { Marker, Meaning } from '../vocabulary/entries';
 import { sourcesFor, type Source } from './lexicons';
-import { matchAt, type Match, type Text } from './match';
-import { isLatin, weightOf, type Token } from './tokens';
+import { isFiller, matchAt, type Match, type Text } from './match';
+import { isKana, isKatakana, isLatin, weightOf, type Token } from './tokens';
 
 export interface Cue {
   meaning: Meaning;
@@ -12,8 +12,11 @@ export interface Cue {
   distance: number;
   negated: boolean;
   latin: boolean;
-  /** Starts with a word like "kneads", which cannot be an item of a list. */
-  conjugated: boolean;
+  firstWord: string;
+  /** Follows a word such as "always", which starts a new statement. */
+  afterAdverb: boolean;
+  /** Near a negation that could not be placed, so best not trusted. */
+  doubtful?: true;
 }
 
 const STOPS = '.。!;\n';
@@ -30,14 +33,16 @@ export function findCues(tokens: Token[], amidJapanese: boolean): Cue[] {
   const chosen = chooseMatches(tokens, amidJapanese);
   const cues: Cue[] = [];
   let distance = 0;
+  let afterAdverb = false;
   let coveredUntil = 0;
   tokens.forEach((token, at) => {
     if (at < coveredUntil) return;
     const add = (meaning: Meaning, negated = false) => {
-      const conjugated = /(s|ed)$/.test(token.written);
+      const firstWord = token.written;
       const latin = isLatin(token.key) || isLatin(tokens[at + 1]?.key ?? '');
-      cues.push({ meaning, distance, negated, latin, conjugated });
+      cues.push({ meaning, distance, negated, latin, firstWord, afterAdverb });
       distance = 0;
+      afterAdverb = false;
     };
     const match = chosen[at];
     if (!match) {
@@ -47,7 +52,8 @@ export function findCues(tokens: Token[], amidJapanese: boolean): Cue[] {
       return;
     }
     coveredUntil = match.end;
-    if (match.meaning.kind === 'filler') return;
+    afterAdverb ||= match.meaning.kind === 'adverb';
+    if (isFiller(match)) return;
     const inner = match.inner.map(each => each.meaning);
     const negations = inner.filter(each => each.kind === 'negation');
     inner.filter(each => each.kind === 'time').forEach(each => add(each));
@@ -66,6 +72,7 @@ function chooseMatches(tokens: Token[], amidJapanese: boolean) {
   const anywhere = blank<Match>();
   const atOpening = blank<Match>();
   const text: Text = { tokens, breaks, words, skippable };
+  const hasHiragana = tokens.some(({ written }) => isKana(written));
   const scores = new Float64Array(tokens.length + 1);
 
   for (let at = tokens.length - 1; at >= 0; at--) {
@@ -75,6 +82,7 @@ function chooseMatches(tokens: Token[], amidJapanese: boolean) {
       for (const pattern of lexicon.get(tokens[at]?.key ?? '') ?? []) {
         const match = matchAt(text, pattern, at);
         if (!match || match.spelled < shortest) continue;
+        if (hasHiragana && splitsLoanword(tokens, match)) continue;
         const score = scoreOf(match) + (scores[match.end] ?? 0);
         if (pattern.opensClause) {
           if (score > bestOpening)
@@ -106,15 +114,26 @@ function preferOpenings(
   for (let at = 0; at < chosen.length; at = chosen[at]?.end ?? at + 1) {
     if (opening) chosen[at] = atOpening[at] ?? chosen[at];
     const kind = chosen[at]?.meaning.kind;
-    if (kind === 'filler') continue;
+    if (kind === 'filler' || kind === 'adverb') continue;
     opening = breaks[at] === true || (kind !== undefined && OPENERS.has(kind));
   }
   return chosen;
 }
 
+/** The ネル of トンネル is not the verb 寝る. */
+function splitsLoanword(tokens: readonly Token[], { start, end }: Match) {
+  if (end - start > 3) return false;
+  const cuts = (at: number) =>
+    isKatakana(tokens[at]?.written ?? '') &&
+    /[ァ-ヶー]/.test(tokens[at - 1]?.written ?? '');
+  return end - start === 3
+    ? cuts(start) && cuts(end)
+    : cuts(start) || cuts(end);
+}
+
 function isSkippable({ meaning, end }: Match, known: readonly Match[] = []) {
   const fits =
-    meaning.kind === 'filler' ||
+    isFiller({ meaning }) ||
     meaning.kind === 'colon' ||
     (meaning.kind === 'negation' && meaning.side === 'ahead');
   return fits && !known.some(each => each.end === end);

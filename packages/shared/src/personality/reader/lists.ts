@@ -38,7 +38,7 @@ export function listFrom(
   for (let step = 1; step <= LONGEST; step++) {
     const at = first + step * direction;
     const cue = cues[at];
-    if (!cue) break;
+    if (!cue || cues[direction > 0 ? at : at + 1]?.afterAdverb) break;
     const distance = cues[direction > 0 ? at : at + 1]?.distance ?? 0;
     const afterOr = link?.meaning.kind === 'or';
     if (distance > (afterOr || isJoiner(cue) ? 4 : ADJACENT)) break;
@@ -60,14 +60,20 @@ function continuesList(
 ): boolean {
   const cue = cues[at];
   const beyond = cues[at + direction];
-  if (!cue) return false;
+  if (!cue || cue.meaning.kind === 'otherCat') return false;
   if (link?.meaning.kind === 'or') return true;
+  // In 人のベッドが好き, the people only say whose bed it is.
+  const isModifier =
+    cue.meaning.kind === 'topic' &&
+    cues[at - direction]?.meaning.kind === 'interest';
+  if (isModifier) return false;
   const hasOwnAttitude =
     beyond?.meaning.kind === 'attitude' &&
     directionOf(beyond.meaning.side) !== direction;
   if (hasOwnAttitude) return false;
   if (link?.meaning.kind !== 'pause') {
-    return !isAct(cue) || (!cue.conjugated && (direction > 0 || !!link));
+    const conjugated = /(s|ed)$/.test(cue.firstWord);
+    return !isAct(cue) || (!conjugated && (direction > 0 || !!link));
   }
   // After a comma, only a noun that stands alone is still part of the list.
   const alone = !beyond || endsClause(beyond) || isJoiner(beyond);

@@ -38,6 +38,9 @@ const MAX_GAP_TOKENS = 10;
 const NOTHING: readonly Match[] = [];
 const ENDS_GAP = new Set<Meaning['kind']>(['contrast', 'then', 'now']);
 
+export const isFiller = ({ meaning: { kind } }: Pick<Match, 'meaning'>) =>
+  kind === 'filler' || kind === 'adverb';
+
 export function matchAt(
   text: Text,
   { steps, meaning }: Pattern,
@@ -85,7 +88,7 @@ function walk(
     let best = walk(text, steps, next, rest, at, spelled, inner, end);
     if (at - end >= MAX_GAP_TOKENS) return best;
     for (const word of text.skippable[at] ?? NOTHING) {
-      const passed = word.meaning.kind === 'filler' ? inner : [...inner, word];
+      const passed = [...inner, word];
       best = fuller(
         best,
         walk(text, steps, from, rest, word.end, spelled, passed, end)
@@ -99,7 +102,12 @@ function walk(
     let passed = inner;
     let word: Match | undefined;
     for (let to = at; to - at <= MAX_GAP_TOKENS; to++) {
-      if (word?.end === to) passed = [...passed, word];
+      if (word?.end === to) {
+        passed = [...passed, word];
+        // A negation counts only just before the words that it denies.
+        if (word.meaning.kind === 'negation')
+          weight = Math.max(weight, MAX_GAP_WEIGHT - 2);
+      }
       const reach = walk(text, steps, next, rest, to, spelled, passed, end);
       const token = text.tokens[to];
       if (reach || !token || text.breaks[to]) return reach;

@@ -4,6 +4,7 @@ import { directionOf, endsClause, isJoiner, type Direction } from './clauses';
 import type { Cue } from './cues';
 
 const REACH = { latin: 4, ahead: 2, behind: 2 };
+const DOUBT_REACH = 6;
 
 /** The cues without their negations, which have become `negated` flags. */
 export function applyNegations(cues: readonly Cue[]): Cue[] {
@@ -14,9 +15,9 @@ export function applyNegations(cues: readonly Cue[]): Cue[] {
     const reach = cue.latin ? REACH.latin : REACH[side];
     const denied = deniedFrom(result, at, directionOf(side), reach);
     for (const each of denied) each.negated = !each.negated;
-    if (denied.length === 0 && isBareDenial(result, at)) {
-      cue.meaning = { kind: 'noLonger' };
-    }
+    if (denied.length > 0) return;
+    if (isBareDenial(result, at)) cue.meaning = { kind: 'noLonger' };
+    else castDoubt(result, at);
   });
   return result.filter((cue, at) => {
     if (cue.meaning.kind !== 'negation') return true;
@@ -29,9 +30,15 @@ export function applyNegations(cues: readonly Cue[]): Cue[] {
 /** "Her brother loves water, but she doesn't." */
 function isBareDenial(cues: readonly Cue[], at: number): boolean {
   const before = cues[at - 1]?.meaning.kind;
-  const next = cues[at + 1];
-  const closes = next !== undefined && endsClause(next) && next.distance === 0;
-  return closes && (before === 'thisCat' || before === 'now');
+  return closesClause(cues, at) && (before === 'thisCat' || before === 'now');
+}
+
+/** The negation may belong to an unknown verb that is about its neighbour. */
+function castDoubt(cues: readonly Cue[], at: number): void {
+  const near = cues[at]?.latin ? at + 1 : at - 1;
+  const neighbour = cues[near];
+  const distance = cues[Math.max(at, near)]?.distance ?? 0;
+  if (neighbour && distance <= DOUBT_REACH) neighbour.doubtful = true;
 }
 
 function deniedFrom(
@@ -51,9 +58,26 @@ function deniedFrom(
       meaning.kind === 'negation' ||
       meaning.kind === 'thisCat' ||
       (meaning.kind === 'time' && !meaning.awake);
-    if (!passedOver) return [cue];
+    // 沒陽光 tells that there is no sun, not that the cat avoids it.
+    const isAbsent =
+      meaning.kind === 'interest' &&
+      meaning.form !== 'act' &&
+      /[没沒]/.test(cues[from]?.firstWord ?? '');
+    if (!passedOver) return isAbsent && distance === 0 ? [] : [cue];
   }
-  return [];
+  return questionAnswered(cues, from);
+}
+
+/** "Brave? Hardly." */
+function questionAnswered(cues: readonly Cue[], at: number): Cue[] {
+  const asked = cues[at - 2];
+  const answers = cues[at - 1]?.firstWord === '?' && closesClause(cues, at);
+  return asked && answers ? [asked] : [];
+}
+
+function closesClause(cues: readonly Cue[], at: number): boolean {
+  const next = cues[at + 1];
+  return next !== undefined && endsClause(next) && next.distance === 0;
 }
 
 /** "Not shy or lazy" denies both. */

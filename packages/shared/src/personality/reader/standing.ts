@@ -7,10 +7,28 @@ import type { Cue } from './cues';
 
 export type Standing = 'present' | 'past' | 'void';
 
+/** What either field tells about how to read both. */
+export interface Background {
+  isLate: boolean;
+  otherPronoun: 'he' | 'she' | undefined;
+}
+
+export function findBackground(cues: readonly Cue[]): Background {
+  // After "her brother", this cat is a she, so "he" is the other one.
+  const possessive = cues.find(
+    cue => cue.meaning.kind === 'otherCat'
+  )?.firstWord;
+  return {
+    isLate: cues.some(cue => cue.meaning.kind === 'late'),
+    otherPronoun:
+      possessive === 'her' ? 'he' : possessive === 'his' ? 'she' : undefined,
+  };
+}
+
 export function findStandings(
   cues: readonly Cue[],
   verdicts: readonly Verdict[],
-  isLate: boolean
+  { isLate, otherPronoun }: Background
 ): Standing[] {
   const objects = new Set(verdicts.map(verdict => verdict.object));
   const kinds = cues.map(cue => cue.meaning.kind);
@@ -39,7 +57,7 @@ export function findStandings(
     if (kind === 'seemed') standings.fill('void', clauseStart);
     if (kind === 'someoneElse') aboutOther = true;
     if (kind === 'otherCat' && !objects.has(at)) aboutOther = true;
-    if (kind === 'thisCat') aboutOther = false;
+    if (kind === 'thisCat') aboutOther = cue.firstWord === otherPronoun;
     if (kind === 'now' || kind === 'noLonger') tense = 'present';
     if (kind === 'stop' || kind === 'contrast') {
       tense = 'present';

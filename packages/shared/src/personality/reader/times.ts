@@ -9,6 +9,8 @@ export interface Routine {
   parts: DayPart[];
   interests: Interest[];
   active: boolean;
+  /** The cues that hold only at this time. */
+  deeds: Cue[];
 }
 
 const LIVELY_INTERESTS = new Set<Interest>([
@@ -33,7 +35,7 @@ export function findRoutines(
       deed.meaning.kind === 'interest' ? [deed.meaning.interest] : []
     );
     const active = meaning.awake ?? isActive(deeds);
-    return [{ parts: meaning.parts, interests, active }];
+    return [{ parts: meaning.parts, interests, active, deeds }];
   });
 }
 
@@ -88,7 +90,7 @@ function isDeed({ meaning }: Cue): boolean {
 function isActive(deeds: readonly Cue[]): boolean {
   for (const { meaning, negated } of deeds) {
     if (meaning.kind === 'attitude') {
-      if (meaning.asleep) return negated;
+      if (meaning.state === 'asleep') return negated;
       if (negated && meaning.attitude === 'like') return false;
     }
     if (isLively(meaning)) return !negated;
@@ -102,6 +104,8 @@ function isLively(meaning: Cue['meaning']): boolean {
       return LIVELY_INTERESTS.has(meaning.interest);
     case 'trait':
       return meaning.level === 'high' && LIVELY_TRAITS.has(meaning.trait);
+    case 'attitude':
+      return meaning.state === 'playing';
     case 'topic':
       return meaning.topic === 'exercise' || meaning.topic === 'talking';
     default:

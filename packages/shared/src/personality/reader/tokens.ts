@@ -27,6 +27,8 @@ const wordForms = once(() => {
 
 export const isLatin = (key: string) => key >= 'a' && key < '{';
 export const isKana = (key: string) => key >= 'ぁ' && key <= 'ゖ';
+export const isKatakana = (written: string) =>
+  written >= 'ァ' && written <= 'ヶ';
 export const isHan = (key: string) => key >= '\u3400' && key <= '\u9fff';
 
 /** The key of one lower-case Latin word, or of one other character. */
@@ -36,10 +38,9 @@ export function keyOf(written: string): string {
     return wordForms().get(word) ?? stem(word);
   }
   if (isHan(written)) return sify(written);
-  const kana =
-    written >= 'ァ' && written <= 'ヶ'
-      ? shift(written, KATAKANA_TO_HIRAGANA)
-      : written;
+  const kana = isKatakana(written)
+    ? shift(written, KATAKANA_TO_HIRAGANA)
+    : written;
   return SMALL_KANA.includes(kana) ? shift(kana, 1) : kana;
 }
 

@@ -23,6 +23,7 @@ export type Attitude =
 
 export type Marker =
   | 'filler'
+  | 'adverb'
   | 'and'
   | 'or'
   | 'colon'
@@ -51,7 +52,12 @@ export type Meaning =
   | { kind: 'interest'; interest: Interest; form: InterestForm }
   | { kind: 'shunned'; interest: Interest }
   | { kind: 'topic'; topic: Topic }
-  | { kind: 'attitude'; attitude: Attitude; side: Side; asleep?: true }
+  | {
+      kind: 'attitude';
+      attitude: Attitude;
+      side: Side;
+      state?: 'asleep' | 'playing';
+    }
   | { kind: 'negation'; side: Side }
   | { kind: 'time'; parts: DayPart[]; awake?: true }
   | { kind: Marker };
@@ -106,7 +112,12 @@ export const attitude = (
 
 /** Verbs of rest: they use a place, and make no time of day an active one. */
 export const sleeping = (side: Side, patterns: string): Entry => ({
-  meaning: { kind: 'attitude', attitude: 'use', side, asleep: true },
+  meaning: { kind: 'attitude', attitude: 'use', side, state: 'asleep' },
+  patterns,
+});
+
+export const playing = (side: Side, patterns: string): Entry => ({
+  meaning: { kind: 'attitude', attitude: 'use', side, state: 'playing' },
   patterns,
 });
 

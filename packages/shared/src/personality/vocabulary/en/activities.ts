@@ -8,7 +8,7 @@ const PUSH =
 const STUFF =
   '(thing|stuff|object|item|everything|anything|glass|cup|mug|pen|vase|ornament|drink|phone|remote|shit|crap)';
 const RUN =
-  '(run|race|tear|sprint|dash|zip|bolt|gallop|charge|fly|dart|thunder|barrel|rocket|speed|careen|hurtle|rip|bomb|whizz|scamper|stampede|leg it)';
+  '(run|race|tear|sprint|dash|zip|bolt|gallop|charge|fly|dart|thunder|barrel|rocket|speed|careen|hurtle|rip|bomb|whizz|scamper|stampede|leg it|hare|pelt|career|streak|whiz|blast|skid|skitter|scoot|rampage|bound|shoot|whirl|crash|belt|scramble)';
 const SPOT = '(belly|tummy|chin|ear|head|back|cheek|butt|bum|neck|face|booty)';
 
 export const ACTIVITIES: Entry[] = [
@@ -47,7 +47,9 @@ export const ACTIVITIES: Entry[] = [
   ),
   act(
     'kneading',
-    'knead, kneader, (make|bake) (air)? (biscuit|muffin|bread|dough|pudding), massage (me|my|us), (pad|paddle|tread|march) on (me|my|blanket)'
+    `
+    knead, kneader, (make|bake) (air)? (biscuit|muffin|bread|dough|pudding), massage (me|my|us), (pad|paddle|tread|march) on (me|my|blanket)
+    (tread|pad|paddle|march|push|press|pump|massage|work|stomp) ~ with (both|front)? paw, tread on, (tread|march) in place, paw (go|pump|work) (up and down|left right)`
   ),
   thing(
     'kneading',
@@ -62,7 +64,8 @@ export const ACTIVITIES: Entry[] = [
   act(
     'petting',
     `
-    petted, (being|be|get) (pet|pat|touch|rub|scratch|fuss|tickle|massage), (pet|pat|touch|fuss) (him|her) !(food|toy|bed|scratch|scratcher|cat|new), to pet, caress, (rub|scratch|tickle|touch) (his|her) (belly|tummy|chin)`
+    petted, (being|be|get) (pet|pat|touch|rub|scratch|fuss|tickle|massage), (pet|pat|touch|fuss) (him|her) !(food|toy|bed|scratch|scratcher|cat|new), to pet, caress, (rub|scratch|tickle|touch) (his|her) (belly|tummy|chin)
+    rua`
   ),
   shunned(
     'petting',

@@ -1,6 +1,6 @@
 // English words of liking, disliking, fearing and plain using.
 
-import { attitude, sleeping, type Entry } from '../entries';
+import { attitude, playing, sleeping, type Entry } from '../entries';
 
 export const ATTITUDES: Entry[] = [
   attitude(
@@ -57,9 +57,10 @@ export const ATTITUDES: Entry[] = [
     'use',
     'ahead',
     `
-    use, used, sit, go (in|into|on|near|for|to|up|anywhere near|close to), get (in|into|on), touch, jump, climb, hop, play (with|in), chase, chew, eat
+    use, used, sit, go (in|into|on|near|for|to|up|anywhere near|close to), get (in|into|on), touch, jump, climb, hop, chew, eat
     nibble, drink, visit, enter, approach, look at, glance at, set (foot|paw), step (in|on), hang out, perch, guard, hog, claim, stay, spend, live (in|on), bother, mess with, dip, follow, find`
   ),
+  playing('ahead', 'play (with|in), chase'),
   sleeping(
     'ahead',
     `

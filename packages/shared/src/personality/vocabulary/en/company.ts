@@ -12,7 +12,8 @@ export const COMPANY: Entry[] = [
     affectionate, afectionate, affectionite, loving, lovey, cuddly, snuggly, clingy, needy, devoted, smoochy, soppy, friendly, cuddler, snuggler, velcro, cuddle, snuggle, nuzzle, cling
     (love|cuddle|snuggle) (bug|bunny|monster|muffin|sponge|machine|bear|buddy), lovebug, cuddlebug, snugglebug, lap cat, lapcat, (mama|momma|mommy|mummy|daddy) (boy|girl), (big|total|real) (softie|softy|baby), people (cat|person|oriented)
     (my|our) (little)? shadow, (follow|shadow|trail) ${PERSON}, (glue|attach|stick|bond) to (${PERSON}|side|hip), never leave (my|our) side, (not|never) leave (me|us) alone, (always|constantly) (by|at|on|in) (side|lap)
-    (${REST}|climb|jump|settle) (on|in|into|onto) (lap|chest|me), head (butt|bump|bonk), headbutt, attention (seeker|seeking|hog|whore), separation anxiety, (want|need|have) to be (near|with|close to|next to|on|touching) ${PERSON}, full of love, give kiss`
+    (${REST}|climb|jump|settle) (on|in|into|onto) (lap|chest|me), head (butt|bump|bonk), headbutt, attention (seeker|seeking|hog|whore), separation anxiety, (want|need|have) to be (near|with|close to|next to|on|touching) ${PERSON}, full of love, give kiss
+    amaenbo, amaenbou, (love|adore|worship) (me|us), obsess with me`
   ),
   low(
     'affection',
@@ -37,13 +38,15 @@ export const COMPANY: Entry[] = [
     'catSociability',
     `
     cat (friendly|social|sociable|savvy), bonded (pair|with ${CATS}|to ${CATS}), (cuddle|snuggle|groom|mother|nap|sleep|curl|play|hang out|share) (up)? (with)? ${CATS}
-    (need|want|have) (lot of|many)? cat (friend|buddy|companion|pal), (love|adore|inseparable from|best friend with|get (along|on) (well|great)? with) ${SIBLING}, take ~ under wing`
+    (need|want|have) (lot of|many)? cat (friend|buddy|companion|pal), (love|adore|inseparable from|best friend with|get (along|on) (well|great)? with) ${SIBLING}, take ~ under wing
+    (affectionate|cuddly|loving|outgoing) (with|to|toward) ${CATS}`
   ),
   low(
     'catSociability',
     `
     (be|as|prefer|strictly|being) (only|solo|single|sole) (cat|pet|child), ^only (cat|pet) (home|household|$), cat (aggressive|selective|intolerant|reactive), territorial, cat free home, one cat (home|household)
-    (fight|pick fight|scrap) (with)? ${OTHER_CATS}, (hate|not stand|hiss at|not get (along|on) with) ${SIBLING}, not play well with other, chase ${OTHER_CATS} (off|away|out), not share ~ with ${OTHER_CATS}`
+    (fight|pick fight|scrap) (with)? ${OTHER_CATS}, (hate|not stand|hiss at|not get (along|on) with) ${SIBLING}, not play well with other, chase ${OTHER_CATS} (off|away|out), not share ~ with ${OTHER_CATS}
+    (aloof|nervous|shy|anxious|stress|timid) (with|around|by) ${OTHER_CATS}`
   ),
   topic('cats', OTHER_CATS),
   attitude(

@@ -5,6 +5,7 @@ import { ACTIVITIES } from './activities';
 import { ATTITUDES } from './attitudes';
 import { COMPANY } from './company';
 import { GRAMMAR } from './grammar';
+import { IDIOMS } from './idioms';
 import { PLACES } from './places';
 import { TEMPERAMENT } from './temperament';
 import { TIMES } from './times';
@@ -15,6 +16,7 @@ export const ENGLISH: Entry[] = [
   ...COMPANY,
   ...PLACES,
   ...ACTIVITIES,
+  ...IDIOMS,
   ...TIMES,
   ...ATTITUDES,
   ...GRAMMAR,

@@ -9,10 +9,14 @@ export const GRAMMAR: Entry[] = [
     `
     not, no, never, neither, non, hardly, barely, rarely, seldom, scarcely, zero
     far from, anything but, opposite of, by no means, in no way, nowhere near
-    least, less, no longer, not much of, not one (for|to), not what (you|i) call
+    least, less, no longer, not much of, not one (for|to), (not|hardly|never) what (you|i|anyone) (might)? call
     not call, not in (least|slightest), not (least|slightest) bit, yet to, lack
     (never|not) (once|ever)? (see|catch|know), never (learn|figure out) (how)? to
     stop, quit, give up, unable to, fail to, too (old|fat|dignified|proud|big) to`
+  ),
+  marker(
+    'adverb',
+    'always, often, usually, constantly, mostly, sometimes, only'
   ),
   marker(
     'filler',
@@ -22,14 +26,15 @@ export const GRAMMAR: Entry[] = [
     to, of, very, really, so, too, quite, pretty, rather, fairly, super, extremely, incredibly
     totally, absolute, completely, utterly, truly, genuinely, seriously, especially, particularly
     exactly, remotely, overly, terribly, somewhat, slightly, bit, little, kinda, kind of, sort of
-    such, real, most, more, much, any, all, some, every, even, ever, just, always, often, usually
+    such, real, most, more, much, any, all, some, every, even, ever, just
     still, also, get, new, own, big, fancy, expensive, whole, entire, at all, once, simply
     not only, no matter, no (apparent|good)? reason, no one, without fail, non stop
     (not|never) (stop|quit), not help but, never fail to, not wait (to|for), if not
     (not|never|hardly|rarely) a day (go by|pass)? (without|that not|when not), not go ~ without
     like (a|an) !(box|good|warm|cardboard|nice|belly|chin|head|sunny|soft|cuddle|fuss|stroke|nap|chat)
     like (crazy|mad|clockwork|he|she|nobody), (look|sound|act|feel|smell|just) like, now and (then|again)
-    (when|if|unless) (hungry|scare|startle|nervous|sleepy), anymore, either, anyway, whatsoever, there, near $, one bit`
+    (when|if|unless) (hungry|scare|startle|nervous|sleepy), anymore, either, anyway, whatsoever, there, near $, one bit
+    direct, actual, literally, basically, definitely, certainly, generally, naturally, surprisingly, ridiculously, insanely, unbelievably, painfully, fiercely, highly, deeply, total, complete, proper`
   ),
   marker('and', 'and, plus, as well as, along with, including'),
   marker('or', 'or, nor, let alone'),

@@ -77,7 +77,7 @@ export const PLACES: Entry[] = [
   thing(
     'toy',
     `
-    toy, plaything, wand, feather, teaser, laser, lazer, red dot, ball, yarn, string, ribbon, shoelace, mouse, mousie, spring $, kicker, plushie, pom pom
+    toy, plaything, wand, feather, teaser, laser, lazer, red dot, ball, yarn, string, ribbon, shoelace, mouse, mousie, kicker, plushie, pom pom
     catnip (mouse|toy|fish|banana|kicker|pillow), stuffed (animal|mouse|fish), fishing (rod|pole), hair (tie|band|elastic), bottle (cap|top), rubber band, puzzle feeder`
   ),
   act('toy', 'fetch, play fetch, retrieve, bring (it|them) back'),

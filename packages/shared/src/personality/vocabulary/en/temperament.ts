@@ -19,7 +19,8 @@ export const TEMPERAMENT: Entry[] = [
     (high|full of|lot of|ton of|load of|bag of|endless|boundless|much|bundle of|ball of|bursting with|unlimited|infinite|nonstop|crazy|pure|limitless|kitten|plenty of|have) energy, energy (to burn|to spare|for days)
     full of (bean|life|pep|zip), on the (go|move), live wire, livewire, firecracker, whirlwind, tornado, dynamo, spitfire, wild child, (energizer|duracell) bunny, perpetual motion, high octane, turbo
     (never|not) (sit|stay|keep|hold|stand) still, never (still|tired|tire $|rest $|sleep $|stop $), (never|not) (slow down|settle down), (never|not) stop (move|play|run|go), always (move|play), no off (switch|button), never run out of (energy|steam), mile a minute
-    energy (level)? (high|endless|max|through the roof|off the chart)`
+    energy (level)? (high|endless|max|through the roof|off the chart)
+    genki, vigorous, animated, busy little, perky, zingy`
   ),
   low(
     'energy',
@@ -59,7 +60,8 @@ export const TEMPERAMENT: Entry[] = [
     `
     naughty, mischievous, mischief, cheeky, impish, devious, sneaky, wicked, unruly, disobedient, rebellious, rebel, defiant, destructive, destroyer, chaotic, chaos, mayhem, havoc, shenanigan, misbehave, badly behaved
     troublemaker, trouble !(with|eating|walking|jumping|breathing), rascal, scamp, rogue, scoundrel, imp, gremlin, goblin, menace, devil, demon, terror, hellion, hooligan, brat, bratty, stinker, prankster, vandal, villain, minx, tinker, monkey, terrorist, tearaway
-    criminal, crime, felon, thief, klepto, kleptomaniac, bandit, a handful, little (shit|monster|sod|bugger|jerk|horror), up to (no good|something), (get|always) into everything, (destroy|wreck|shred|break) (everything|thing|stuff|house|rule), bad (boy|girl|cat), always (plot|scheme), terrorize`
+    criminal, crime, felon, thief, klepto, kleptomaniac, bandit, a handful, little (shit|monster|sod|bugger|jerk|horror), up to (no good|something), (get|always) into everything, (destroy|wreck|shred|break) (everything|thing|stuff|house|rule), bad (boy|girl|cat), always (plot|scheme), terrorize
+    yancha, roguish, wayward, incorrigible, diabolical, evil, fiendish, ornery`
   ),
   low(
     'mischief',
@@ -100,6 +102,6 @@ export const TEMPERAMENT: Entry[] = [
     `
     quiet, quite $, silent, mute, voiceless, soft speak, softly speak, taciturn, of few (word|meow), (tiny|soft|small|quiet|silent|faint) (voice|meow|mew|squeak), quiet as a mouse
     (never|rarely|hardly|barely|not|seldom|scarcely) (make|utter|say|hear)? (sound|peep|noise|word|squeak), (never|rarely|hardly|barely) (hear|heard) ${MEOW}, make no (sound|noise)
-    only ${MEOW} (when|if|at|for|once)`
+    only ${MEOW} (when|if|at|for|once) (hungry)?`
   ),
 ];

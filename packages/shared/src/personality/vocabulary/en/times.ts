@@ -8,7 +8,7 @@ export const TIMES: Entry[] = [
   time(
     ['morning'],
     `
-    morning, mornin, dawn, sunrise, sunup, daybreak, first (light|thing), (5|6|7|8|9|10|five|six|seven) am
+    morning, mornin, (before|after|until)? (dawn|sunrise), sunup, daybreak, first (light|thing), (5|6|7|8|9|10|five|six|seven) am
     (before|at|after) breakfast, sun (come up|rise|is up), before (my|the) alarm, bright and early`
   ),
   time(
@@ -20,13 +20,13 @@ export const TIMES: Entry[] = [
   time(
     ['evening'],
     `
-    evening, dusk, sunset, sundown, twilight, nightfall, teatime, (after|before|around) (dinner|supper|tea|work)
+    evening, (before|after|until)? (dusk|sunset|sundown), twilight, nightfall, teatime, (after|before|around) (dinner|supper|tea|work)
     (5|6|7|8|five|six|seven|eight) pm, sun (go down|set), get home from work, golden hour`
   ),
   time(
     ['night'],
     `
-    night, nightly, nighttime, midnight, overnight, after dark, bedtime, (small|wee) hours, witching hour, lights (go)? (out|off)
+    night, nightly, nighttime, (after|until|before)? midnight, overnight, after dark, bedtime, (small|wee) hours, witching hour, lights (go)? (out|off)
     ${SMALL_HOURS} (am|in the morning), (9|10|11|nine|ten|eleven) pm, before bed, (we|i|everyone) go to bed
     (while|when|once) (we|i|everyone|house) (else)? (trying)? (sleep|asleep)`
   ),

@@ -13,7 +13,8 @@ export const UNRELATED: Entry[] = [
     (scratch|claw|shred|destroy|ruin|wreck) (up|at)? (sofa|couch|settee|armchair|furniture|carpet|rug|curtain|wall), (use|prefer) (sofa|couch) instead, (under|underneath|beneath|behind) (bed|sofa|couch), out of bed, go to bed, (laundry|washing) basket
     keyboard, laptop, tv, floor, rug, carpet, sock, shoe, mirror, plastic, the cold, snow, drink (lot of|plenty of|enough)? water $, (fur|hair|fluff) ball, ball of (fluff|fur|love|floof), (in|into|like) (a)? (tight|tiny)? ball
     (ray|ball) of sunshine, (my|our) sunshine, plant self, face plant, family tree, in heat, on fire, push (my|our)? (button|luck|boundary|limit), push (door|me|hand) (open|away), show off, quiet (home|house|place|spot|corner|room|life|household), calm (home|house|household|environment)
-    groom (me|my|us), brush (against|past|off), stroke of, have a stroke, rubs (against|on|up|his|her), (i|we) (talk|sing|yell|shout|shower), good (morning|night), night and day`
+    groom (me|my|us), brush (against|past|off), stroke of, have a stroke, rubs (against|on|up|his|her), (i|we) (talk|sing|yell|shout|shower), good (morning|night), night and day
+    boxing day, christmas morning, sun (cream|screen), high (five|maintenance|pitch), fire (alarm|station|escape), post (office|man), flower (girl|name)`
   ),
   marker('name', 'named, name is, (we|i) call (him|her)'),
 ];

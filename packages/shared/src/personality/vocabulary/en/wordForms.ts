@@ -14,7 +14,7 @@ export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
   lying:lie fought:fight made:make got:get gotten:get went:go goes:go gone:go
   gave:give given:give took:take taken:take woke:wake woken:wake came:come
   stole:steal stolen:steal threw:throw thrown:throw swept:sweep tore:tear
-  flew:fly sang:sing spoke:speak said:say told:tell kept:keep met:meet
+  flew:fly sang:sing spoke:speak spoken:speak seen:see said:say told:tell kept:keep met:meet
   held:hold dug:dig caught:catch brought:bring broke:break spent:spend
   sped:speed leapt:leap stood:stand stuck:stick clung:cling hung:hang
   found:find knew:know lost:lose sent:send shot:shoot fled:flee saw:see
@@ -35,7 +35,7 @@ export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
   calmest:calm chattiest:chatty clingiest:clingy neediest:needy
   hungriest:hungry chillest:chill sleepiest:sleepy noisiest:noisy
   highest:high higher:high tallest:tall warmest:warm sunniest:sunny
-  playfull:playful plaful:playful cudly:cuddly cuddley:cuddly lazey:lazy
+  affectionet:affectionate playfull:playful plaful:playful cudly:cuddly cuddley:cuddly lazey:lazy
   freindly:friendly frendly:friendly skiddish:skittish skitish:skittish
   mischevious:mischievous mischievious:mischievous mischevous:mischievous
   nauty:naughty naugty:naughty clingey:clingy hungy:hungry hongry:hungry

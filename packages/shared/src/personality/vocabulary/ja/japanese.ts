@@ -6,6 +6,7 @@ import { ACTIVITIES } from './activities';
 import { ATTITUDES } from './attitudes';
 import { COMPANY } from './company';
 import { GRAMMAR } from './grammar';
+import { IDIOMS } from './idioms';
 import { PLACES } from './places';
 import { TEMPERAMENT } from './temperament';
 import { TIMES } from './times';
@@ -16,6 +17,7 @@ export const JAPANESE: Entry[] = [
   ...COMPANY,
   ...PLACES,
   ...ACTIVITIES,
+  ...IDIOMS,
   ...TIMES,
   ...ATTITUDES,
   ...GRAMMAR,

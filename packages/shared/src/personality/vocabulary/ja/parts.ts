@@ -1,6 +1,7 @@
 // Pieces that several Japanese patterns share.
 
-export const NOT = '(ない|なく|なかっ|ません|ず|へん)';
+export const NOT =
+  '(ない|なく|なかっ|ません|ず|へん|しな(い|く|かっ)|しません|せず)';
 export const PERSON =
   '(人|ひと|人間|私|わたし|僕|飼い主|家族|ママ|パパ|母|父|夫|妻)';
 export const GUEST = `(知らない人|しらない人|来客|お客|お客さん|お客様|客|初対面|

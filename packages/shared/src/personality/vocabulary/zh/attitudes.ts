@@ -1,6 +1,6 @@
 // Chinese words of liking, disliking, fearing and plain using.
 
-import { attitude, sleeping, type Entry } from '../entries';
+import { attitude, playing, sleeping, type Entry } from '../entries';
 import { IT } from './parts';
 
 export const ATTITUDES: Entry[] = [
@@ -58,10 +58,13 @@ export const ATTITUDES: Entry[] = [
     'use',
     'ahead',
     `
-    在, 喺, 去, 进, 进去, 入, 钻, 捐入, 用, 使用, 碰, 掂, 玩, 上去, 爬, 跳, 坐, 待, 呆, 蹲, 站, 守, 泡
-    靠近, 接近, 靠, 挨, 贴, 理, 理会, 搭理, 理睬, 睬, 看, 睇, 咬, 啃, 吃, 喝, 抓, 追, 扑, 叼, 挤, 塞
-    给, 让, 俾, 畀, 准, 许, 要, 霸占, 占领, 占据, 占, 霸, 抢, 沾, 上, 光顾, 躲, 藏`
+    在, 喺, 去, 进, 进去, 入, 钻, 捐入, 用, 使用, 碰, 掂, 上去, 爬, 跳, 坐, 待, 呆, 蹲, 站, 守, 泡
+    靠近, 接近, 靠, 挨, 贴, 理, 理会, 搭理, 理睬, 睬, 看, 睇, 咬, 啃, 吃, 喝, 抓, 叼, 挤, 塞
+    给, 让, 俾, 畀, 准, 许, 要, 霸占, 占领, 占据, 占, 霸, 抢, 沾, 上, 光顾, 躲, 藏
+    (黏|粘)(着|在|住), 守着, 抱着, 往, 搁
+    挠, 磨, 舔, 闻, 摊, 挂, 食`
   ),
+  playing('ahead', '玩, 追, 扑'),
   sleeping(
     'ahead',
     `

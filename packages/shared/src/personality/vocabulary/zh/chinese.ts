@@ -6,9 +6,11 @@ import { ACTIVITIES } from './activities';
 import { ATTITUDES } from './attitudes';
 import { COMPANY } from './company';
 import { GRAMMAR } from './grammar';
+import { IDIOMS } from './idioms';
 import { PLACES } from './places';
 import { TEMPERAMENT } from './temperament';
 import { TIMES } from './times';
+import { TYPOS } from './typos';
 import { UNRELATED } from './unrelated';
 
 export const CHINESE: Entry[] = [
@@ -16,8 +18,10 @@ export const CHINESE: Entry[] = [
   ...COMPANY,
   ...PLACES,
   ...ACTIVITIES,
+  ...IDIOMS,
   ...TIMES,
   ...ATTITUDES,
   ...GRAMMAR,
   ...UNRELATED,
+  ...TYPOS,
 ];
