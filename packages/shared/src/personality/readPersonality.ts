@@ -21,8 +21,7 @@ export function readPersonality({
   personality,
   habits,
 }: Description): Personality {
-  // The line break closes a last sentence that has no full stop.
-  const texts = [personality, habits].map(text => tokenize(`${text}\n`));
+  const texts = [personality, habits].map(tokenize);
   const amidJapanese = texts.some(hasJapanese);
   const fields = texts.map(tokens =>
     applyNegations(findCues(tokens, amidJapanese))

@@ -6,16 +6,16 @@ import { ENGLISH } from '../vocabulary/en/english';
 import { JAPANESE } from '../vocabulary/ja/japanese';
 import { SYMBOLS } from '../vocabulary/symbols';
 import { once } from './once';
-import { compile, type Lexicon } from './patterns';
+import { compile, type Node } from './patterns';
 import { isHan, isKana, isLatin, type Token } from './tokens';
 
-export const english = once(() => compile(ENGLISH));
+const english = once(() => compile(ENGLISH));
 const chinese = once(() => compile(CHINESE));
 const japanese = once(() => compile(JAPANESE));
 const symbols = once(() => compile(SYMBOLS));
 
 export interface Source {
-  lexicon: Lexicon;
+  lexicon: Node;
   /** The less likely language may not claim a lone character. */
   shortest: number;
 }
@@ -28,11 +28,21 @@ const isJapanese = ({ key }: Token) => isKana(key) && key !== 'の';
 export const hasJapanese = (tokens: readonly Token[]) =>
   tokens.some(isJapanese);
 
-/** The word lists for a stretch of text between two punctuation marks. */
-export function sourcesFor(
-  phrase: readonly Token[],
+export function sourcesByToken(
+  tokens: readonly Token[],
   amidJapanese: boolean
-): Source[] {
+): Source[][] {
+  const byToken: Source[][] = [];
+  for (let end = 1; end <= tokens.length; end++) {
+    if (!tokens[end - 1]?.punctuation && end < tokens.length) continue;
+    const sources = sourcesFor(tokens.slice(byToken.length, end), amidJapanese);
+    while (byToken.length < end) byToken.push(sources);
+  }
+  return byToken;
+}
+
+/** The word lists for a stretch of text between two punctuation marks. */
+function sourcesFor(phrase: readonly Token[], amidJapanese: boolean): Source[] {
   const sources = [{ lexicon: symbols(), shortest: 1 }];
   if (hasJapanese(phrase)) {
     sources.push({ lexicon: japanese(), shortest: 1 });

@@ -1,135 +1,128 @@
-// Tries one pattern at one place in the text.
+// Finds every phrase of one word list that starts at one place in the text.
 
 import type { Meaning } from '../vocabulary/entries';
-import { CLAUSE_END, GAP, SPACE, type Pattern, type Step } from './patterns';
+import { branchesOf, type Ending, type Node } from './patterns';
 import { weightOf, type Token } from './tokens';
 
-export interface Match {
-  meaning: Meaning;
+/** What stands in a pattern's spaces and gaps. */
+interface Skipped {
+  words: number;
+  score: number;
+  negated: boolean;
+  time: Meaning | undefined;
+}
+
+export interface Match extends Ending {
   start: number;
   end: number;
   /** How many tokens the pattern spelled out, as opposed to skipped. */
   spelled: number;
-  /** What stands in the pattern's spaces and gaps. */
-  inner: readonly Match[];
+  skipped: Skipped;
 }
 
 export interface Text {
   tokens: readonly Token[];
-  /** Whether each token is punctuation, which no pattern reaches across. */
-  breaks: readonly boolean[];
   /** The longest unbroken match at each later position. */
   words: readonly (Match | undefined)[];
   /** The fillers and negations at each later position. */
   skippable: readonly (readonly Match[] | undefined)[];
 }
 
-/** The steps left to take once a group's option has matched. */
-interface Rest {
-  steps: readonly Step[];
-  from: number;
-  rest: Rest | undefined;
+interface Search {
+  text: Text;
+  start: number;
+  found: Match[];
 }
 
-type Reach = Pick<Match, 'end' | 'spelled' | 'inner'>;
-
+const NOTHING: Skipped = {
+  words: 0,
+  score: 0,
+  negated: false,
+  time: undefined,
+};
+const MAX_SKIPPED_WORDS = 5;
 const MAX_GAP_WEIGHT = 8;
 const MAX_GAP_TOKENS = 10;
-const NOTHING: readonly Match[] = [];
 const ENDS_GAP = new Set<Meaning['kind']>(['contrast', 'then', 'now']);
 
-export const isFiller = ({ meaning: { kind } }: Pick<Match, 'meaning'>) =>
-  kind === 'filler' || kind === 'adverb';
+export function matchesAt(text: Text, root: Node, start: number): Match[] {
+  const search: Search = { text, start, found: [] };
+  walk(search, root, start, start, 0, NOTHING);
+  return search.found;
+}
 
-export function matchAt(
-  text: Text,
-  { steps, meaning }: Pattern,
-  start: number
-): Match | undefined {
-  const reach = walk(text, steps, 1, undefined, start + 1, 1, NOTHING);
-  if (!reach) return undefined;
-  const { end, spelled, inner } = reach;
-  // A space before an optional ending that was left out skips nothing.
-  const within = inner.filter(each => each.end < end);
-  return { meaning, start, end, spelled, inner: within };
+/** How much text a match explains. One long phrase beats two short ones. */
+export function scoreOf({ spelled, start, end, skipped }: Match): number {
+  if (spelled === 1) return 4;
+  const passed = end - start - spelled;
+  return spelled * 10 - 5 + (passed && Math.max(skipped.score, passed * 6));
 }
 
 function walk(
-  text: Text,
-  steps: readonly Step[],
-  from: number,
-  rest: Rest | undefined,
+  search: Search,
+  node: Node,
   at: number,
+  end: number,
   spelled: number,
-  inner: readonly Match[],
-  end = at
-): Reach | undefined {
-  let step = steps[from];
-  while (typeof step === 'string') {
-    if (text.tokens[at]?.key !== step) return undefined;
-    end = ++at;
-    spelled++;
-    step = steps[++from];
+  skipped: Skipped
+): void {
+  const { text, start, found } = search;
+  const { byToken, space, gap, clauseEnd, guards, ending } = branchesOf(node);
+  const token = text.tokens[at];
+  // Having skipped something, a pattern must go on to spell something.
+  if (ending && at === end) {
+    const { meaning, rank } = ending;
+    found.push({ meaning, rank, start, end, spelled, skipped });
   }
-  if (step === undefined) {
-    return rest
-      ? walk(text, rest.steps, rest.from, rest.rest, at, spelled, inner, end)
-      : { end, spelled, inner };
+  const next = token && byToken.get(token.key);
+  if (next) walk(search, next, at + 1, at + 1, spelled + 1, skipped);
+  if (clauseEnd && (!token || token.punctuation)) {
+    walk(search, clauseEnd, at, at, spelled, skipped);
   }
-  const next = from + 1;
-
-  if (step === CLAUSE_END) {
-    return text.breaks[at] === false
-      ? undefined
-      : walk(text, steps, next, rest, at, spelled, inner, end);
+  for (const guard of guards) {
+    if (matchesAt(text, guard.forbidden, at).length > 0) continue;
+    walk(search, guard.next, at, end, spelled, skipped);
   }
-
-  if (step === SPACE) {
-    let best = walk(text, steps, next, rest, at, spelled, inner, end);
-    if (at - end >= MAX_GAP_TOKENS) return best;
-    for (const word of text.skippable[at] ?? NOTHING) {
-      const passed = [...inner, word];
-      best = fuller(
-        best,
-        walk(text, steps, from, rest, word.end, spelled, passed, end)
-      );
-    }
-    return best;
-  }
-
-  if (step === GAP) {
-    let weight = 0;
-    let passed = inner;
-    let word: Match | undefined;
-    for (let to = at; to - at <= MAX_GAP_TOKENS; to++) {
-      if (word?.end === to) {
-        passed = [...passed, word];
-        // A negation counts only just before the words that it denies.
-        if (word.meaning.kind === 'negation')
-          weight = Math.max(weight, MAX_GAP_WEIGHT - 2);
-      }
-      const reach = walk(text, steps, next, rest, to, spelled, passed, end);
-      const token = text.tokens[to];
-      if (reach || !token || text.breaks[to]) return reach;
-      if (!word || word.end <= to) word = text.words[to];
-      if (word && ENDS_GAP.has(word.meaning.kind)) break;
-      if ((weight += weightOf(token)) > MAX_GAP_WEIGHT) break;
-    }
-    return undefined;
-  }
-
-  const key = text.tokens[at]?.key;
-  const after =
-    step.rule === 'forbidden' ? undefined : { steps, from: next, rest };
-  let best: Reach | undefined;
-  for (const option of step.options) {
-    if (typeof option[0] === 'string' && option[0] !== key) continue;
-    best = fuller(best, walk(text, option, 0, after, at, spelled, inner, end));
-  }
-  if (step.rule === 'required') return best;
-  if (step.rule === 'forbidden' && best) return undefined;
-  return fuller(best, walk(text, steps, next, rest, at, spelled, inner, end));
+  if (space) crossSpace(search, space, at, end, spelled, skipped);
+  if (gap) crossGap(search, gap, at, end, spelled, skipped);
 }
 
-const fuller = (one: Reach | undefined, other: Reach | undefined) =>
-  other && (!one || other.spelled > one.spelled) ? other : one;
+const crossSpace: typeof walk = (search, node, at, end, spelled, skipped) => {
+  walk(search, node, at, end, spelled, skipped);
+  const words = search.text.skippable[at];
+  if (!words || spelled === 0 || skipped.words >= MAX_SKIPPED_WORDS) return;
+  for (const word of words) {
+    if (skipped.negated && word.meaning.kind === 'negation') continue;
+    crossSpace(search, node, word.end, end, spelled, skip(skipped, word));
+  }
+};
+
+const crossGap: typeof walk = (search, node, from, end, spelled, before) => {
+  const { tokens, words } = search.text;
+  let room = MAX_GAP_WEIGHT;
+  let skipped = before;
+  let word: Match | undefined;
+  for (let at = from; at - from <= MAX_GAP_TOKENS && room >= 0; at++) {
+    if (word?.end === at) {
+      skipped = skip(skipped, word);
+      // A negation counts only just before the words that it denies.
+      if (word.meaning.kind === 'negation') room = Math.min(room, 2);
+    }
+    walk(search, node, at, end, spelled, skipped);
+    const token = tokens[at];
+    if (!token || token.punctuation) return;
+    if (!word || word.end <= at) word = words[at];
+    if (word && ENDS_GAP.has(word.meaning.kind)) return;
+    room -= weightOf(token);
+  }
+};
+
+function skip(before: Skipped, word: Match): Skipped {
+  const { meaning } = word;
+  return {
+    words: before.words + 1,
+    score: before.score + scoreOf(word),
+    negated: before.negated !== (meaning.kind === 'negation'),
+    time: meaning.kind === 'time' ? meaning : before.time,
+  };
+}

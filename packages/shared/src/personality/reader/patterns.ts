@@ -1,107 +1,171 @@
-// Compiles word lists into patterns, indexed by the token they start with.
+// Turns word lists into a prefix tree. The tree grows as texts walk it, so
+// patterns that could spell millions of phrases cost little to load.
 
 import type { Entry, Meaning } from '../vocabulary/entries';
 import { keyOf } from './tokens';
 
-/** Room for filler words and negations. */
-export const SPACE = 0;
-/** Room for a few words of any kind. */
-export const GAP = 1;
-export const CLAUSE_END = 2;
-
-export interface Group {
-  options: Step[][];
-  rule: 'required' | 'optional' | 'forbidden';
+/** A point in the tree: where all the patterns that lead here have got to. */
+export interface Node {
+  program: Program;
+  positions: number[];
+  branches: Branches | undefined;
 }
 
-/** A string is a token's key. */
-export type Step =
-  string | Group | typeof SPACE | typeof GAP | typeof CLAUSE_END;
+export interface Branches {
+  byToken: Map<string, Node>;
+  /** After a space, which has room for fillers and negations. */
+  space: Node | undefined;
+  /** After `~`, which has room for a few words of any kind. */
+  gap: Node | undefined;
+  clauseStart: Node | undefined;
+  clauseEnd: Node | undefined;
+  guards: { forbidden: Node; next: Node }[];
+  /** Of the patterns that end here, the first listed. */
+  ending: Ending | undefined;
+}
 
-export interface Pattern {
-  steps: Step[];
+export interface Ending {
   meaning: Meaning;
-  opensClause: boolean;
+  rank: number;
 }
 
-export type Lexicon = ReadonlyMap<string, readonly Pattern[]>;
-
-const SYMBOL = /[a-z]+|\d+| *~ *|\s*[,\n]\s*| ?!\(| ?\$|[^]/gu;
-
-export function compile(entries: readonly Entry[]): Lexicon {
-  const lexicon = new Map<string, Pattern[]>();
-  const keys = new Map<string, string>();
-  for (const { meaning, patterns } of entries) {
-    for (const steps of parse(patterns, keys)) {
-      const opensClause = steps[0] === '^';
-      if (opensClause) steps.shift();
-      index(lexicon, { steps, meaning, opensClause });
-    }
-  }
-  return lexicon;
+/** All of a language's patterns as one string, with its brackets paired up. */
+interface Program {
+  source: string;
+  /** For each `(` and `|`, where the next `|` or `)` of its group is. */
+  nextBar: Int32Array;
+  guardEnds: Set<number>;
+  entries: { end: number; meaning: Meaning }[];
+  keys: Map<string, string>;
 }
 
-/** A leading group is spread out, so that every pattern starts with a key. */
-function index(lexicon: Map<string, Pattern[]>, pattern: Pattern): void {
-  const { steps, meaning, opensClause } = pattern;
-  const first = steps[0];
-  if (first === undefined) return;
-  if (typeof first === 'string') {
-    const known = lexicon.get(first);
-    if (known) known.push(pattern);
-    else lexicon.set(first, [pattern]);
-    return;
+const WORD = /[a-z]+|\d+|[^]/uy;
+const SIGNS = {
+  ' ': 'space',
+  '~': 'gap',
+  '^': 'clauseStart',
+  $: 'clauseEnd',
+} as const;
+
+export function compile(vocabulary: readonly Entry[]): Node {
+  let source = '';
+  const entries = vocabulary.map(({ meaning, patterns }) => {
+    source += `${tidy(patterns)},`;
+    return { end: source.length, meaning };
+  });
+  const nextBar = new Int32Array(source.length);
+  const guardEnds = new Set<number>();
+  const positions = [0];
+  const open: { start: number; lastBar: number }[] = [];
+  const signs = /[(|),]/g;
+  while (signs.test(source)) {
+    const at = signs.lastIndex - 1;
+    const sign = source[at];
+    const group = sign === ')' ? open.pop() : open[open.length - 1];
+    if (sign === '(') open.push({ start: at, lastBar: at });
+    else if (sign === ',' && !group) positions.push(at + 1);
+    else if (sign !== ',' && group) {
+      nextBar[group.lastBar] = at;
+      group.lastBar = at;
+      if (sign === ')' && source[group.start - 1] === '!') guardEnds.add(at);
+    } else {
+      const pattern = source.slice(positions[positions.length - 1], at + 1);
+      throw new Error(`Unbalanced brackets in the pattern "${pattern}"`);
+    }
   }
-  const rest = steps.slice(1);
-  if (typeof first === 'number' || first.rule === 'optional') {
-    index(lexicon, { steps: rest, meaning, opensClause });
-  }
-  if (typeof first === 'number') return;
-  for (const option of first.options) {
-    index(lexicon, { steps: option.concat(rest), meaning, opensClause });
+  positions.pop();
+  const program = { source, nextBar, guardEnds, entries, keys: new Map() };
+  return nodeAt(program, positions);
+}
+
+/** Drops the white space that is there only for the eye. */
+const tidy = (patterns: string) =>
+  patterns
+    .trim()
+    .replace(/\|\n */g, '|')
+    .replace(/, |\n */g, ',')
+    .replace(/ ~ /g, '~')
+    .replace(/ (?=[!$])/g, '');
+
+const nodeAt = (program: Program, positions: number[]): Node => ({
+  program,
+  positions,
+  branches: undefined,
+});
+
+export function branchesOf(node: Node): Branches {
+  if (node.branches) return node.branches;
+  const branches: Branches = {
+    byToken: new Map(),
+    space: undefined,
+    gap: undefined,
+    clauseStart: undefined,
+    clauseEnd: undefined,
+    guards: [],
+    ending: undefined,
+  };
+  for (const at of node.positions) grow(branches, node.program, at);
+  return (node.branches = branches);
+}
+
+function grow(branches: Branches, program: Program, at: number): void {
+  const { source, nextBar, guardEnds } = program;
+  const sign = source[at];
+  switch (sign) {
+    case '(': {
+      let bar = at;
+      for (; source[bar] !== ')'; bar = nextBar[bar] ?? 0) {
+        grow(branches, program, bar + 1);
+      }
+      if (source[bar + 1] === '?') grow(branches, program, bar + 2);
+      return;
+    }
+    case '|':
+      return grow(branches, program, groupEnd(program, at));
+    case ')':
+    case '?':
+      return guardEnds.has(at)
+        ? addEnding(branches, program, at)
+        : grow(branches, program, at + 1);
+    case ',':
+      return addEnding(branches, program, at);
+    case '!':
+      branches.guards.push({
+        forbidden: nodeAt(program, [at + 1]),
+        next: nodeAt(program, [groupEnd(program, at + 1) + 1]),
+      });
+      return;
+    case ' ':
+    case '~':
+    case '^':
+    case '$':
+      (branches[SIGNS[sign]] ??= nodeAt(program, [])).positions.push(at + 1);
+      return;
+    default:
+      return addWord(branches, program, at);
   }
 }
 
-function parse(source: string, keys: Map<string, string>): Step[][] {
-  const symbols = source.trim().match(SYMBOL) ?? [];
-  let at = 0;
+function groupEnd({ source, nextBar }: Program, from: number): number {
+  let at = from;
+  while (source[at] !== ')') at = nextBar[at] ?? 0;
+  return at;
+}
 
-  function key(symbol: string): string {
-    let known = keys.get(symbol);
-    if (known === undefined) keys.set(symbol, (known = keyOf(symbol)));
-    return known;
-  }
+function addEnding(branches: Branches, { entries }: Program, rank: number) {
+  if (branches.ending && branches.ending.rank < rank) return;
+  const entry = entries.find(({ end }) => end > rank);
+  if (entry) branches.ending = { meaning: entry.meaning, rank };
+}
 
-  function group(forbidden: boolean): Group {
-    const options = alternatives(true);
-    if (forbidden) return { options, rule: 'forbidden' };
-    if (symbols[at] !== '?') return { options, rule: 'required' };
-    at++;
-    return { options, rule: 'optional' };
-  }
-
-  function alternatives(nested: boolean): Step[][] {
-    let steps: Step[] = [];
-    const options = [steps];
-    for (let symbol; (symbol = symbols[at++]) !== undefined;) {
-      const sign = symbol.trim();
-      if (sign === ')') break;
-      if (symbol === ' ') steps.push(SPACE);
-      else if (sign === '(' || sign === '!(') steps.push(group(sign === '!('));
-      else if (sign === '~') steps.push(GAP);
-      else if (sign === '$') steps.push(CLAUSE_END);
-      else if (sign === '?') {
-        steps.push({ options: [steps.splice(-1)], rule: 'optional' });
-      } else if (sign === '|' || sign === ',' || (sign === '' && !nested)) {
-        options.push((steps = []));
-      } else if (sign !== '') steps.push(key(sign));
-    }
-    if (nested === at > symbols.length) {
-      const near = symbols.slice(Math.max(0, at - 20), at).join('');
-      throw new Error(`Unbalanced brackets in a word list, near "${near}"`);
-    }
-    return options;
-  }
-
-  return alternatives(false);
+function addWord(branches: Branches, program: Program, at: number) {
+  WORD.lastIndex = at;
+  const word = WORD.exec(program.source)?.[0] ?? '';
+  let key = program.keys.get(word);
+  if (key === undefined) program.keys.set(word, (key = keyOf(word)));
+  const end = at + word.length;
+  const known = branches.byToken.get(key);
+  if (known) known.positions.push(end);
+  else branches.byToken.set(key, nodeAt(program, [end]));
+  if (program.source[end] === '?') grow(branches, program, end);
 }

@@ -11,8 +11,13 @@ export interface Token {
   /** The folded form, which patterns are compared with. */
   key: string;
   written: string;
+  punctuation: 'stop' | 'pause' | undefined;
 }
 
+/** Well above a field's limit; it bounds text that grows when normalized. */
+const MAX_LENGTH = 1000;
+const STOPS = new Set('.。!;\n');
+const PAUSES = new Set(',、?()—–-|~〜♪ ');
 const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎ';
 const KATAKANA_TO_HIRAGANA = -0x60;
 
@@ -33,10 +38,7 @@ export const isHan = (key: string) => key >= '\u3400' && key <= '\u9fff';
 
 /** The key of one lower-case Latin word, or of one other character. */
 export function keyOf(written: string): string {
-  if (isLatin(written)) {
-    const word = wordForms().has(written) ? written : respell(written);
-    return wordForms().get(word) ?? stem(word);
-  }
+  if (isLatin(written)) return wordForms().get(written) ?? stem(written);
   if (isHan(written)) return sify(written);
   const kana = isKatakana(written)
     ? shift(written, KATAKANA_TO_HIRAGANA)
@@ -50,6 +52,7 @@ const shift = (character: string, by: number) =>
 export function tokenize(text: string): Token[] {
   const tidy = text
     .normalize('NFKC')
+    .slice(0, MAX_LENGTH)
     .toLowerCase()
     .replace(/\ufe0f|\u200d|\r/g, '')
     .replace(/[^\S\n]+/g, ' ')
@@ -67,10 +70,22 @@ export function tokenize(text: string): Token[] {
     // Only between Chinese or Japanese words does a space stand for a comma.
     .replace(/([ -~]) /g, '$1\t')
     .replace(/ (?![ぁ-\u9fff])/g, '\t');
-  return (tidy.match(/[a-z]+|\d+|[^\t]/gu) ?? []).map(written => ({
-    key: keyOf(written),
+  // The line break closes a last sentence that has no full stop.
+  return (`${tidy}\n`.match(/[a-z]+|\d+|[^\t]/gu) ?? []).map(written => ({
+    key: keyOf(
+      isLatin(written) && !wordForms().has(written) ? respell(written) : written
+    ),
     written,
+    punctuation: punctuationOf(written),
   }));
+}
+
+function punctuationOf(written: string): Token['punctuation'] {
+  if (STOPS.has(written)) return 'stop';
+  const code = written.codePointAt(0) ?? 0;
+  const isEmoji =
+    (code >= 0x2600 && code < 0x2c00) || (code >= 0x1f000 && code < 0x20000);
+  return isEmoji || PAUSES.has(written) ? 'pause' : undefined;
 }
 
 /** About how much is said by a token, in Chinese characters. */

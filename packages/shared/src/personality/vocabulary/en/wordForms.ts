@@ -56,4 +56,4 @@ export const OFTEN_MISSPELLED = `affectionate energetic hyperactive lethargic
   sunbeam sunbeams sunshine sunlight sunbathing sunbathes radiator fireplace
   scratching faucet fountain houseplants wrestling wrestles zoomies grooming
   kneading kneads biscuits climbing obsessed terrified strangers favorite
-  afternoon midnight feather`;
+  afternoon midnight`;
