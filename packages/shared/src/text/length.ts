@@ -9,17 +9,20 @@ export const MAX_DESCRIPTION_LENGTH = 300;
 
 export const visibleLength = countGraphemes;
 
-// A schema's message is a key under `problems` in the translations.
+// A schema's message is a key in the translations.
 
 /** One line that may be blank, such as an alarm's label. */
 export const labelSchema = z
   .string()
   .overwrite(text => text.replace(/[\s\p{Cc}\u200b]+/gu, ' ').trim())
-  .refine(text => visibleLength(text) <= MAX_NAME_LENGTH, 'nameTooLong');
+  .refine(
+    text => visibleLength(text) <= MAX_NAME_LENGTH,
+    'problems.nameTooLong'
+  );
 
 export const nameSchema = labelSchema.refine(
   text => /[^\p{Cf}\p{Z}\u3164]/u.test(text),
-  'nameBlank'
+  'problems.nameBlank'
 );
 
 export const descriptionSchema = z
@@ -27,5 +30,5 @@ export const descriptionSchema = z
   .trim()
   .refine(
     text => visibleLength(text) <= MAX_DESCRIPTION_LENGTH,
-    'descriptionTooLong'
+    'problems.descriptionTooLong'
   );
