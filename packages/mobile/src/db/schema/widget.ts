@@ -1,0 +1,9 @@
+// How many of the widget's taps have been applied.
+
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { whole } from '../columns';
+
+export const widgetTaps = sqliteTable('widgetTaps', {
+  id: text().primaryKey(),
+  applied: whole(),
+});

@@ -1,0 +1,3 @@
+// Music, tapes and sound effects.
+
+export type Audio = object;

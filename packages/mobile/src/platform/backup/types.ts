@@ -1,0 +1,3 @@
+// Saving and choosing a backup file.
+
+export type BackupFiles = object;

@@ -1,0 +1,3 @@
+// What keeps the app counting in a locked pocket.
+
+export type Pocket = object;

@@ -1,0 +1,7 @@
+// Bluetooth Low Energy.
+
+import type { Radio } from './types';
+
+export function createPhoneRadio(): Radio {
+  return {};
+}

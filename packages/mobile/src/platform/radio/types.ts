@@ -1,0 +1,3 @@
+// Bluetooth Low Energy.
+
+export type Radio = object;

@@ -1,0 +1,3 @@
+// The phone's own language model.
+
+export type SpeechModel = object;

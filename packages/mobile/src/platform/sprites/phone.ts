@@ -1,0 +1,7 @@
+// The PNG files of drawn cats.
+
+import type { SpriteFiles } from './types';
+
+export function createPhoneSpriteFiles(): SpriteFiles {
+  return {};
+}

@@ -1,0 +1,3 @@
+// The PNG files of drawn cats.
+
+export type SpriteFiles = object;

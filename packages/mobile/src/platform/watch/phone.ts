@@ -1,0 +1,7 @@
+// The watch link and the phone's haptics.
+
+import type { Wrist } from './types';
+
+export function createPhoneWrist(): Wrist {
+  return {};
+}

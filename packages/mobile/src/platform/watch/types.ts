@@ -1,0 +1,3 @@
+// The watch link and the phone's haptics.
+
+export type Wrist = object;

@@ -1,0 +1,7 @@
+// The home-screen widget.
+
+import type { Widget } from './types';
+
+export function createPhoneWidget(): Widget {
+  return {};
+}

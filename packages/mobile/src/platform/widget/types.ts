@@ -1,0 +1,3 @@
+// The home-screen widget.
+
+export type Widget = object;

@@ -1,0 +1,7 @@
+// The external step counter.
+
+import type { Core } from '../core/core';
+
+export function createDeviceService(core: Core) {
+  return { core };
+}

@@ -1,0 +1,59 @@
+// Builds and starts the app's use cases. They run with or without a screen.
+
+import type { Platform } from '../platform/types';
+import { createAlarmService } from './alarms/alarmService';
+import { startRinger } from './alarms/ringer';
+import { createBackupService } from './backup/backupService';
+import { createCatService } from './cats/catService';
+import { createCore } from './core/core';
+import { createDeviceService } from './devices/deviceService';
+import { createEncounterService } from './encounters/encounterService';
+import { createNearbyService } from './nearby/nearbyService';
+import { createPocketService } from './pocket/pocketService';
+import { createRoomLifeService } from './roomLife/roomLifeService';
+import { createRoomService } from './rooms/roomService';
+import { createSettingsService } from './settingsService';
+import { createSoundService } from './sound/soundService';
+import { createOdometerService } from './walking/odometerService';
+import { createSourceService } from './walking/sourceService';
+import { createWalkService } from './walking/walkService';
+import { createWatchService } from './watch/watchService';
+import { createWidgetService } from './widget/widgetService';
+
+export async function startServices(platform: Platform) {
+  const core = await createCore(platform);
+  const odometer = createOdometerService(core);
+  const sources = createSourceService({ ...core, odometer });
+  const counting = { ...core, odometer, sources };
+  const base = {
+    ...counting,
+    alarms: createAlarmService(counting),
+    walks: createWalkService(counting),
+    encounters: createEncounterService(core),
+    settings: createSettingsService(core),
+    sound: createSoundService(core),
+  };
+  await startRinger(base);
+
+  const services = {
+    ...base,
+    pocket: createPocketService(base),
+    cats: createCatService(base),
+    rooms: createRoomService(base),
+    roomLife: createRoomLifeService(base),
+    devices: createDeviceService(base),
+    nearby: createNearbyService(base),
+    widget: createWidgetService(base),
+  };
+  const watch = createWatchService(services);
+  const backup = createBackupService(services);
+
+  await core.lifecycle.start();
+  platform.notifier.onResponse(response => {
+    core.run(core.notifications.respond(response));
+    return core.idle();
+  });
+  return { ...services, watch, backup };
+}
+
+export type Services = Awaited<ReturnType<typeof startServices>>;

@@ -1,0 +1,113 @@
+// Runs the phone's step counter while motion is allowed, lets the external
+// counter in when it is the chosen source, and says when that one drops out.
+
+import { DAY, nextMidnight } from '@pawchime/shared/time/localTime';
+import type { StepReading } from '@pawchime/shared/walking/gauge';
+import {
+  leadingSource,
+  type StepSourceId,
+} from '@pawchime/shared/walking/sources';
+import type { State } from '../../db/state';
+import type { Core } from '../core/core';
+import type { OdometerService } from './odometerService';
+
+// An iPhone keeps seven days of steps.
+const HISTORY_MS = 7 * DAY;
+
+export function createSourceService(
+  core: Core & { odometer: OdometerService }
+) {
+  const { store, clock, permissions, platform, odometer, run, t } = core;
+  let isListening = false;
+
+  const countedUntil = () => store.get().odometer.sources.phone?.at ?? null;
+
+  function dayEnds(): number[] {
+    const now = clock.now();
+    const ends = [];
+    let midnight = Math.max(countedUntil() ?? now, now - HISTORY_MS) + 1;
+    while ((midnight = nextMidnight(midnight, clock.timeZone())) <= now)
+      ends.push(midnight - 1);
+    return ends;
+  }
+
+  async function listen(wanted: boolean): Promise<void> {
+    if (wanted === isListening) return;
+    isListening = wanted;
+    if (!wanted) return platform.steps.stop();
+    await platform.steps.start(
+      reading => run(odometer.take({ from: 'phone', ...reading })),
+      {
+        countedUntil: countedUntil(),
+        dayEnds: dayEnds(),
+      }
+    );
+  }
+
+  async function takeInPendingSteps(): Promise<void> {
+    if (isListening) await platform.steps.flush(dayEnds());
+    await odometer.save();
+  }
+
+  /** For changes that start or stop counting, so that earlier steps stay out of them. */
+  async function afterPendingSteps<T>(change: (draft: State) => T): Promise<T> {
+    await takeInPendingSteps();
+    return store.update(change);
+  }
+
+  function announceFallback(): void {
+    const body = t('walk.counterLostBody');
+    core.notices.show({ text: body, tone: 'info' });
+    run(
+      core.notifications.post({
+        id: 'counter',
+        channel: 'notice',
+        title: t('walk.counterLostTitle'),
+        body,
+      })
+    );
+  }
+
+  permissions.subscribe(({ motion }) => run(listen(motion === 'granted')));
+  platform.system.isOpen.subscribe(
+    isOpen => isOpen && run(takeInPendingSteps())
+  );
+  store.subscribe((state, before) => {
+    const wasLeading = before.odometer.sources.counter?.isLeading;
+    const isLeading = state.odometer.sources.counter?.isLeading;
+    if (wasLeading === true && isLeading === false) announceFallback();
+    if (wasLeading === false && isLeading !== false)
+      run(core.notifications.cancel('counter'));
+  });
+  core.notifications.handle('counter', action => {
+    if (action === 'open') core.requestedScreen.set('Devices');
+  });
+  core.lifecycle.add({
+    start: () => listen(permissions.isGranted('motion')),
+    stop: () => listen(false),
+  });
+
+  return {
+    afterPendingSteps,
+
+    isUsable: (state: State) =>
+      permissions.isGranted('motion') ||
+      leadingSource(state.odometer.sources) === 'device',
+
+    async choose(source: StepSourceId): Promise<void> {
+      await afterPendingSteps(
+        draft => void (draft.settings.stepSource = source)
+      );
+      await odometer.take({ from: 'counterDropped', at: clock.now() });
+    },
+
+    async takeCounterReading(reading: StepReading): Promise<void> {
+      if (store.get().settings.stepSource === 'device')
+        await odometer.take({ from: 'counter', ...reading });
+    },
+
+    loseCounter: () => odometer.take({ from: 'counterLost', at: clock.now() }),
+  };
+}
+
+export type SourceService = ReturnType<typeof createSourceService>;
