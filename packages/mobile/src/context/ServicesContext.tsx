@@ -1,0 +1,14 @@
+// Gives screens the running services.
+
+import { createContext, useContext } from 'react';
+import type { Services } from '../services/services';
+
+const ServicesContext = createContext<Services | null>(null);
+
+export const ServicesProvider = ServicesContext.Provider;
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesProvider');
+  return services;
+}

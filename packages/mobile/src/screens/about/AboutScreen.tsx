@@ -1,0 +1,5 @@
+// AboutScreen.
+
+export default function AboutScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// BackupScreen.
+
+export default function BackupScreen() {
+  return null;
+}

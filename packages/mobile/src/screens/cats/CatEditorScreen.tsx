@@ -1,0 +1,5 @@
+// CatEditorScreen.
+
+export default function CatEditorScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// CatProfileScreen.
+
+export default function CatProfileScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// CatStudioScreen.
+
+export default function CatStudioScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// CollectionScreen.
+
+export default function CollectionScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// MeetingsScreen.
+
+export default function MeetingsScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// StreetCatScreen.
+
+export default function StreetCatScreen() {
+  return null;
+}

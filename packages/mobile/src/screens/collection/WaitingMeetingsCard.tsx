@@ -1,0 +1,5 @@
+// WaitingMeetingsCard.
+
+export default function WaitingMeetingsCard() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// DecorateScreen.
+
+export default function DecorateScreen() {
+  return null;
+}

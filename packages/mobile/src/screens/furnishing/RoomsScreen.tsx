@@ -1,0 +1,5 @@
+// RoomsScreen.
+
+export default function RoomsScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// ShopScreen.
+
+export default function ShopScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// TapesScreen.
+
+export default function TapesScreen() {
+  return null;
+}

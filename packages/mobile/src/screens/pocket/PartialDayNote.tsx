@@ -1,0 +1,5 @@
+// PartialDayNote.
+
+export default function PartialDayNote() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// PocketCheckScreen.
+
+export default function PocketCheckScreen() {
+  return null;
+}

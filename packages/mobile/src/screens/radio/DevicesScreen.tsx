@@ -1,0 +1,5 @@
+// DevicesScreen.
+
+export default function DevicesScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// NearbyScreen.
+
+export default function NearbyScreen() {
+  return null;
+}

@@ -1,0 +1,5 @@
+// LivingRoomScreen.
+
+export default function LivingRoomScreen() {
+  return null;
+}

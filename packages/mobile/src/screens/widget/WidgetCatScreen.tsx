@@ -1,0 +1,5 @@
+// WidgetCatScreen.
+
+export default function WidgetCatScreen() {
+  return null;
+}
