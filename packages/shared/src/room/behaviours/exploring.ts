@@ -26,7 +26,13 @@ export const EXPLORING = {
     share: 1.3,
     seconds: 24,
     traits: { boldness: 0.4 },
-    plan: at(seatFor('box'), inTwoBouts('crouch', 'peek')),
+    plan: at(seatFor('box'), ({ script, seconds }) =>
+      script
+        .act('peek', seconds * 0.2)
+        .act('crouch', seconds * 0.25)
+        .act('peek', seconds * 0.3)
+        .act('crouch', seconds * 0.25)
+    ),
   },
   peekFromBox: {
     interests: ['box'],

@@ -5,11 +5,11 @@ import { pick } from '../../random/random';
 import { sunbeam } from '../ambience';
 import type { SpotUse } from '../furniture/types';
 import { FLOOR_TOP, ROOM_HEIGHT, ROOM_WIDTH } from '../geometry';
-import { cellAt, cellUnder, type Cell } from '../simulation/cells';
+import { cellAt, cellUnder, withinWalls, type Cell } from '../simulation/cells';
 import { cheapest } from '../simulation/cheapest';
 import { distance } from '../simulation/motion';
 import { OVERLAP } from '../simulation/seating';
-import { placeInterests, type Seat } from '../simulation/seats';
+import { floorSeat, placeInterests, type Seat } from '../simulation/seats';
 import type { Cat } from '../simulation/state';
 import { dislikesAny } from '../simulation/temperament';
 import type { FindSeat, Turn } from './contract';
@@ -22,6 +22,8 @@ type CellCost = (cell: Cell) => number;
 export const FRONT: Point = { x: ROOM_WIDTH / 2, y: ROOM_HEIGHT };
 /** A lying cat's middle is this far above its feet. */
 const BODY_LIFT = 6;
+/** Cats are wider than cells, so each of a pair stands this far back. */
+const HEAD_ROOM = 4;
 
 function bestCell({ room, cat }: Seeker, costOf: CellCost): Cell | undefined {
   const { seating } = room;
@@ -177,6 +179,10 @@ function rightOf(cell: Cell): Cell | undefined {
   return cellAt(cell.column + 1, cell.row);
 }
 
+function standBack({ key }: Seat, { point }: Cell, pixels: number): Seat {
+  return floorSeat({ x: withinWalls(point.x + pixels), y: point.y }, key);
+}
+
 /** Two cells side by side, about half way between the two cats. */
 export function floorForTwo(
   turn: Turn,
@@ -196,10 +202,15 @@ export function floorForTwo(
   );
   const right = left && rightOf(left);
   if (!left || !right) return undefined;
-  const [ownCell, partnerCell] =
-    here.x <= there.x ? [left, right] : [right, left];
+  const isOnLeft = here.x <= there.x;
+  const [ownCell, partnerCell] = isOnLeft ? [left, right] : [right, left];
+  const outward = isOnLeft ? -HEAD_ROOM : HEAD_ROOM;
   return {
-    own: seating.seatIn(ownCell, turn.cat.id),
-    partner: seating.seatIn(partnerCell, partner.id),
+    own: standBack(seating.seatIn(ownCell, turn.cat.id), ownCell, outward),
+    partner: standBack(
+      seating.seatIn(partnerCell, partner.id),
+      partnerCell,
+      -outward
+    ),
   };
 }

@@ -1,5 +1,6 @@
 // Naps and lounging, and how cats cope with cold and heat.
 
+import { likesAny } from '../simulation/temperament';
 import { at, type Behaviour, type Turn } from './contract';
 import { lookAbout, nap } from './moves';
 import {
@@ -20,9 +21,22 @@ const CURL = {
   weather: { cold: 1, mild: 0, hot: 0 },
 } as const;
 
+/** In winter, a cat that loves its bed does not wait for the cold of night. */
+function wantsWarmBed({ room, cat }: Turn): boolean {
+  const { temperature, season } = room.conditions.ambience;
+  return (
+    temperature === 'cold' || (season === 'winter' && likesAny(cat, ['bed']))
+  );
+}
+
 function curlUp(turn: Turn): void {
   turn.script.act('loaf', 3, 'shiver');
   nap(turn, 'curl');
+}
+
+/** A cat lying down in a box could not be seen, so it sits with its eyes shut. */
+function dozeUpright({ script, seconds }: Turn): void {
+  script.act('peek', 3).act('petted', seconds, 'sleep').act('yawn', 1.6);
 }
 
 function lounge({ script, seconds }: Turn): void {
@@ -49,7 +63,7 @@ export const RESTING = {
     interests: ['box'],
     share: 3,
     traits: { energy: 0.6, boldness: 0.6 },
-    plan: at(settledSeatFor('box'), turn => nap(turn, 'curl')),
+    plan: at(settledSeatFor('box'), dozeUpright),
   },
   napOnSofa: {
     ...NAP,
@@ -133,7 +147,8 @@ export const RESTING = {
   curlInBed: {
     ...CURL,
     interests: ['bed'],
-    plan: at(settledSeatFor('bed'), curlUp),
+    weather: { ...CURL.weather, mild: 0.25 },
+    plan: at(onlyIf(wantsWarmBed, settledSeatFor('bed')), curlUp),
   },
   curlOnFloor: {
     ...CURL,

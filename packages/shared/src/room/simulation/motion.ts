@@ -5,7 +5,7 @@ import type { Point } from '../../pixels/image';
 export interface Motion {
   startAt: number;
   endAt: number;
-  /** The middle of the feet, in room pixels. Equal to `to` while at rest. */
+  /** The middle of the feet, in room pixels. At rest it is the same object as `to`. */
   from: Point;
   to: Point;
   /** Pixels above the straight line at half way; 0 unless it is a jump. */

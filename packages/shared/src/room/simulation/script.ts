@@ -5,11 +5,12 @@ import type { Facing } from '../../cats/look';
 import type { Point } from '../../pixels/image';
 import { SECOND } from '../../time/localTime';
 import { FLOOR_TOP, ROOM_HEIGHT, ROOM_WIDTH } from '../geometry';
+import type { EffectId } from '../scenery/effects';
 import { distance, positionAt, type Position } from './motion';
 import { floorSeat, type Seat } from './seats';
 import type { Cat, Room, Step } from './state';
 import { traitFactor } from './temperament';
-import type { Effect, Segment } from './types';
+import type { Segment } from './types';
 
 export type Gait = 'creep' | 'walk' | 'run';
 
@@ -103,7 +104,7 @@ export class Script {
     return this.position.point;
   }
 
-  act(animation: AnimationId, seconds: number, effect?: Effect): this {
+  act(animation: AnimationId, seconds: number, effect?: EffectId): this {
     this.arrivedAt ??= this.at;
     this.add(animation, seconds, this.seat, this.seat, 0, effect);
     return this;
@@ -197,7 +198,7 @@ export class Script {
     to: Position,
     footing: Seat | undefined,
     arc = 0,
-    effect: Effect | null = null
+    effect: EffectId | null = null
   ): void {
     this.face(to.point);
     const ms = Math.max(1, Math.round(seconds * SECOND));

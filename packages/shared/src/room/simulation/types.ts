@@ -6,19 +6,9 @@ import type { Interest, Personality } from '../../personality/types';
 import type { Ambience } from '../ambience';
 import type { BehaviourId } from '../behaviours/catalog';
 import type { PlacedItem } from '../furniture/types';
+import type { EffectId } from '../scenery/effects';
 import type { Motion } from './motion';
 
-export const EFFECTS = [
-  'hearts',
-  'sleep',
-  'dust',
-  'shiver',
-  'heat',
-  'surprise',
-  'note',
-] as const;
-
-export type Effect = (typeof EFFECTS)[number];
 /** `air` is a jump or a climb. */
 export type Place = 'floor' | 'on' | 'inside' | 'sill' | 'air';
 
@@ -53,7 +43,7 @@ export interface Segment extends Motion {
   place: Place;
   /** The item that the cat is on or inside. */
   itemId: string | null;
-  effect: Effect | null;
+  effect: EffectId | null;
 }
 
 export interface CatView {
