@@ -37,7 +37,7 @@ export const BREEDS: Readonly<Record<BreedId, Breed>> = {
       'アメリカンショートヘア'
     ),
     skull: 'round',
-    ears: 'rounded',
+    ears: 'wideSet',
     tail: 'thick',
     girth: 1,
     legs: 0,
@@ -94,7 +94,7 @@ export const BREEDS: Readonly<Record<BreedId, Breed>> = {
       '异国短毛猫',
       'エキゾチックショートヘア'
     ),
-    skull: 'jowly',
+    skull: 'squat',
     ears: 'tiny',
     tail: 'stubby',
     girth: 1,
@@ -104,7 +104,7 @@ export const BREEDS: Readonly<Record<BreedId, Breed>> = {
   ragdoll: {
     names: named('Ragdoll', '布偶貓', '布偶猫', 'ラグドール'),
     skull: 'puff',
-    ears: 'rounded',
+    ears: 'wideSet',
     tail: 'plume',
     girth: 0,
     legs: 0,
@@ -138,14 +138,14 @@ export const BREEDS: Readonly<Record<BreedId, Breed>> = {
     names: named('Munchkin', '曼赤肯', '曼基康', 'マンチカン'),
     skull: 'dome',
     ears: 'pointed',
-    tail: 'plain',
+    tail: 'tapered',
     girth: 0,
     legs: -2,
   },
   bengal: {
     names: named('Bengal', '孟加拉豹貓', '孟加拉豹猫', 'ベンガル'),
     skull: 'heart',
-    ears: 'rounded',
+    ears: 'wideSet',
     tail: 'thick',
     girth: -1,
     legs: 1,

@@ -17,13 +17,14 @@ export interface Pattern {
 }
 
 const TABBY: CoatLayout = {
+  isTabby: true,
   face: FACE_MAPS.tabby,
   nape: FACE_MAPS.stripedNape,
   body: BODY_MAPS.striped,
   chest: 'p',
   belly: 'p',
-  leg: 'pp.2..',
-  tail: '..2..2..2..2..2..2',
+  leg: 'pp..2.',
+  tail: 'ss.2..2..2..2..2..',
 };
 
 export const PATTERNS: Readonly<Record<PatternId, Pattern>> = {
@@ -42,7 +43,7 @@ export const PATTERNS: Readonly<Record<PatternId, Pattern>> = {
   classic: {
     names: named('Classic tabby', '古典虎斑', '经典虎斑', 'クラシックタビー'),
     colorCount: 2,
-    defaultColors: [FUR.silver, FUR.smoke, FUR.white],
+    defaultColors: [FUR.silver, FUR.blue, FUR.white],
     layout: {
       ...TABBY,
       face: FACE_MAPS.marbled,
@@ -67,6 +68,7 @@ export const PATTERNS: Readonly<Record<PatternId, Pattern>> = {
     colorCount: 2,
     defaultColors: [FUR.brown, FUR.chocolate, FUR.white],
     layout: {
+      isTabby: true,
       face: FACE_MAPS.ticked,
       body: BODY_MAPS.ticked,
       ears: 'm',
@@ -150,6 +152,12 @@ export const PATTERNS: Readonly<Record<PatternId, Pattern>> = {
     names: named('Colourpoint', '重點色', '重点色', 'ポインテッド'),
     colorCount: 2,
     defaultColors: [FUR.ivory, FUR.chocolate, FUR.white],
-    layout: { face: FACE_MAPS.mask, ears: '2', leg: '22nml.', tail: '2' },
+    layout: {
+      face: FACE_MAPS.mask,
+      body: BODY_MAPS.toasted,
+      ears: '2',
+      leg: '22nml.',
+      tail: '2',
+    },
   },
 };

@@ -122,16 +122,16 @@ export const BODIES = {
     view: 'level',
     isOnLegs: true,
     shape: grid`
-      .....BBBBBB+++++...
-      ...BBBBBBBBBBBBBBB.
-      ..BBBBBBBBBBBBBBBBb
-      .ccccBBBBBBBBBBBBBb
-      cccccccBBBBBBBBBBBb
-      cccccccbbBBBBBBBBBb
-      CccccccbbBBBBBBBBBb
-      CCCCCCBBBBBBBBBBBBb
-      .CCCCCBBVVVVBBBBBb.
-      ..ccccbvvvvvvbbbbb.
+      .......BBBBBB+++++...
+      .....BBBBBBBBBBBBBBB.
+      ...BBBBBBBBBBBBBBBBBb
+      .ccccccBBBBBBBBBBBBBb
+      ccccccccbBBBBBBBBBBBb
+      ccccccccbbbBBBBBBBBBb
+      cccccccbbbbBBBBBBBBBb
+      CCCCCCCBBBBBBBBBBBBBb
+      .CCCCCBBBBBBBBBBBBBBb
+      ..ccccbbbvvvvvvbbbbb.
     `,
   },
   /** Chest down and rump up. */
@@ -212,20 +212,22 @@ export const BODIES = {
     `,
   },
   bellyUp: {
-    view: 'level',
+    view: 'front',
     isOnLegs: false,
     shape: grid`
-      ......BBBBBBBBBBB.....
-      ...BBBBBBBVVVVVVVVB...
-      .BBBBBBccCVVVVVVVVVBb.
-      BBBBBcccCCVVVVVVVVVVb.
-      BBBcccccCCVVVVVVVVVVBb
-      BBccccccCCVVVVVVVVVVBb
-      BBBccccCCCVVVVVVVVVvBb
-      BBBBCCCCCCVVVVVVVvvBBb
-      .BBBBBBBBBBvvvvvvBBBb.
-      ..bBBBBBBBBBBBBBBBBbb.
-      ....bbbbbbbbbbbbbbb...
+      .....BBBBBBBBBBB.....
+      ...BBccccccccccBBB...
+      ..BBccccccccccCCBBB..
+      .BBBcccccccccCVVVBBb.
+      .BBBCCCCCCCVVVVVVVBb.
+      .BBBCCCCVVVVVVVVVVVBb
+      .BBBCCCVVVVVVVVVVVVBb
+      .BBBBVVVVVVVVVVVVVVBb
+      ..BBBVVVVVVVVVVVVVvBb
+      ..bBBBVVVVVVVVVVVvvBb
+      ...bBBBBvVVVVVVvvvBb.
+      .....bbBBBvvvvvvBbb..
+      ........bbbbbbbbb....
     `,
   },
 } satisfies Record<string, Body>;
@@ -237,8 +239,7 @@ export const RUFF = grid`
   CCCCcccccccCCCc
   CCCCCcccccCCCCc
   .CCCCCCCCCCCCc.
-  CCcCCCCCCCCcCcc
-  ..CCcCCCCcCCc..
-  ...c.CCCCc.c...
-  ......cCc......
+  .CcCCCCCCCCcCc.
+  ...CCcCCCcCc...
+  ......CCc......
 `;

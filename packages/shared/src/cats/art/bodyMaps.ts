@@ -114,6 +114,22 @@ export const BODY_MAPS = {
       .........m.........
     `,
   },
+  toasted: {
+    flank: grid`
+      llllllllllllllllll
+      ..llllllllllllllll
+      ......llllllllllll
+      ...........lllllll
+      .............lllll
+      ..............llll
+    `,
+    upright: grid`
+      ...................
+      lll.............lll
+      llll...........llll
+      lllll.........lllll
+    `,
+  },
   saddled: {
     flank: grid`
       2222..............

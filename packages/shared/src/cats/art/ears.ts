@@ -3,56 +3,87 @@
 
 import { grid, type Grid } from '../rig/grid';
 
-interface Ear {
+export interface Ear {
   /** The grid's top left corner, from the nose. */
   x: number;
   y: number;
   shape: Grid;
+  /** The ear turned out sideways, in bliss or in fear. */
+  laidBack?: Ear;
 }
+
+const LAID_BACK = {
+  short: {
+    x: -11,
+    y: -9,
+    shape: grid`
+      XXXE....
+      XXIEEE..
+      .EIIIEEE
+      .EEIII..
+      ..EEI...
+    `,
+  },
+  long: {
+    x: -12,
+    y: -10,
+    shape: grid`
+      XXX......
+      XXXEEE...
+      .EIIIEEE.
+      .EIIIIIEE
+      ..EIIII..
+      ...EE....
+    `,
+  },
+} satisfies Record<string, Ear>;
 
 export const EARS = {
   pointed: {
     x: -9,
     y: -10,
+    laidBack: LAID_BACK.short,
     shape: grid`
       .XX...
       EXXE..
-      EIXEE.
+      EIIEE.
       EIIIEE
       EII...
     `,
   },
-  rounded: {
+  wideSet: {
     x: -9,
     y: -10,
+    laidBack: LAID_BACK.short,
     shape: grid`
-      .XXX..
+      XXX...
       EXXEE.
-      EIXIEE
+      EIIEEE
       EIIIEE
       EEI...
     `,
   },
   small: {
     x: -9,
-    y: -9,
+    y: -10,
+    laidBack: LAID_BACK.short,
     shape: grid`
-      .XXE..
-      EXXEE.
-      EIIEEE
-      EII...
-      .E....
+      .XX....
+      .XXEE..
+      EEIIEEE
+      EEIIIE.
+      .EII...
     `,
   },
   tiny: {
     x: -10,
-    y: -8,
+    y: -9,
     shape: grid`
-      .XXE..
-      EXXEE.
-      EIIE..
+      XX....
+      XXXE..
+      EIIEE.
+      EIIIEE
       .EI...
-      .E....
     `,
   },
   folded: {
@@ -69,6 +100,7 @@ export const EARS = {
   tall: {
     x: -9,
     y: -11,
+    laidBack: LAID_BACK.short,
     shape: grid`
       .X....
       XXX...
@@ -82,6 +114,7 @@ export const EARS = {
   lynx: {
     x: -9,
     y: -13,
+    laidBack: LAID_BACK.long,
     shape: grid`
       .X....
       .X....
@@ -94,44 +127,46 @@ export const EARS = {
     `,
   },
   flared: {
-    x: -11,
-    y: -11,
-    shape: grid`
-      XX......
-      XXXE....
-      EIXEEE..
-      .EIIIEE.
-      .EIIIIEE
-      ..EIII..
-      ..EE....
-    `,
-  },
-  cupped: {
     x: -10,
-    y: -12,
+    y: -11,
+    laidBack: LAID_BACK.long,
     shape: grid`
-      .XX....
+      XX.....
       XXXE...
       EIXEE..
       EIIIEE.
-      EIIIIEE
-      EIIIIEE
+      .EIIIEE
       .EIII..
       ..E....
     `,
   },
+  cupped: {
+    x: -9,
+    y: -12,
+    laidBack: LAID_BACK.long,
+    shape: grid`
+      .X.....
+      XXX....
+      EXXE...
+      EIIEE..
+      EIIIEE.
+      EIIIIEE
+      EIII...
+      .E.....
+    `,
+  },
   bat: {
-    x: -12,
+    x: -11,
     y: -12,
     shape: grid`
-      .XX......
-      XXXEE....
-      EIXIEE...
-      EIIIIEE..
-      EIIIIIEE.
-      .EIIIIIE.
-      ..EIIII..
-      ...EE....
+      XX......
+      XXXE....
+      EIXEE...
+      EIIIEE..
+      EIIIIEE.
+      .EIIIIEE
+      .EEIII..
+      ...E....
     `,
   },
 } satisfies Record<string, Ear>;

@@ -25,12 +25,6 @@ export const EYES = {
     UOOU
     .Qq.
   `,
-  drowsy: grid`
-    ....
-    ----
-    QOOQ
-    .qq.
-  `,
   shut: grid`
     ....
     ....
@@ -69,24 +63,24 @@ export const MOUTHS = {
     ..MMNMM..
     MM~M~M~MM
     MMM~R~MMM
-    .MMM@MMM.
-    ..mmmmm..
+    .MM~@~MM.
+    ..mm~mm..
   `,
   wide: grid`
     ...MMM...
     ..MMNMM..
-    MMMRRRMMM
-    MMRR@RRMM
-    .MR@@@RM.
-    ..mRRRm..
+    MMM~~~MMM
+    MM~RRR~MM
+    .M~@@@~M.
+    ..m~~~m..
   `,
   lick: grid`
     ...MMM...
     ..MMNMM..
     MM~M~M~MM
-    MMm~@~mMM
-    .MMM@MMM.
-    ..mmmmm..
+    MMm~R~mMM
+    .MM@@MMM.
+    ..m@@mm..
   `,
 };
 

@@ -12,7 +12,7 @@ export const PAWS = {
   `,
   /** Lying along the floor. */
   flat: grid`
-    .PPP
+    PPPP
     PPPp
   `,
   palm: grid`

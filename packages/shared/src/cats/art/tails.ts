@@ -13,7 +13,8 @@ export const TAILS = {
   stubby: { reach: 0.7, widths: [4] },
   tapered: { reach: 1, widths: [3, 3, 2] },
   whip: { reach: 1, widths: [2] },
-  plume: { reach: 1, widths: [3, 4, 5, 6, 6, 5, 4] },
+  // The uneven widths leave locks of fur along its edge.
+  plume: { reach: 1, widths: [3, 4, 4, 6, 4, 5, 6, 4, 5, 6, 4] },
   bob: { reach: 0.25, widths: [3, 5] },
 } satisfies Record<string, TailKind>;
 

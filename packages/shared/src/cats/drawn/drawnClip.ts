@@ -17,12 +17,19 @@ import { CAT_SIZE, type Facing } from '../look';
 import { ANIMATIONS } from '../poses/animations';
 import { clamp } from '../rig/grid';
 import { MOTIONS, type Motion } from './motions';
+import { squasher } from './squash';
 
 interface Box {
   left: number;
   top: number;
   width: number;
   height: number;
+}
+
+interface Cutout {
+  art: PixelImage;
+  source: Box;
+  rowsToKeep(count: number): number[];
 }
 
 const HALO_ROOM = HALO.height + 1;
@@ -53,7 +60,11 @@ function boundsOf(image: PixelImage, lastRow = CAT_SIZE): Box {
 function placed(source: Box, motion: Motion, headroom: number): Box {
   const room = CAT_SIZE - headroom;
   const squashed = Math.floor(Math.min(source.height, room) * motion.height);
-  const height = clamp(squashed, 1, room - motion.hop);
+  const height = clamp(
+    squashed - (motion.exhales ? 1 : 0),
+    1,
+    room - motion.hop
+  );
   const width = Math.min(source.width, CAT_SIZE - Math.abs(motion.lean));
   const left = clamp(
     (CAT_SIZE - width) >> 1,
@@ -73,8 +84,7 @@ function sample(index: number, count: number, from: number): number {
 }
 
 function drawFrame(
-  art: PixelImage,
-  source: Box,
+  { art, source, rowsToKeep }: Cutout,
   motion: Motion,
   isAngel: boolean
 ): PixelImage {
@@ -84,10 +94,10 @@ function drawFrame(
     motion,
     isAngel ? HALO_ROOM : 0
   );
-  for (let y = 0; y < height; y++) {
-    // The upper half moves as one piece, since a sheared face is unreadable.
-    const lean = Math.round(motion.lean * Math.min(1, 2 * (1 - y / height)));
-    const row = source.top + sample(y, height, source.height);
+  rowsToKeep(height).forEach((row, y) => {
+    // The head end moves as one piece, since a sheared face is unreadable.
+    const lean = Math.round(motion.lean * Math.min(1, 2.5 * (1 - y / height)));
+
     for (let x = 0; x < width; x++) {
       const color = getPixel(
         art,
@@ -96,7 +106,7 @@ function drawFrame(
       );
       setPixel(frame, left + x - lean, top + y, color);
     }
-  }
+  });
   if (isAngel) {
     const head = boundsOf(frame, top + HEAD_ROWS);
     const centred = head.left + ((head.width - HALO.width) >> 1);
@@ -118,9 +128,14 @@ export function drawnClip(
 ): Clip {
   const art = drawingImage(drawing);
   const source = boundsOf(art);
+  const cutout = {
+    art,
+    source,
+    rowsToKeep: squasher(art, source.top, source.height),
+  };
   const { frameMs, playsOnce } = ANIMATIONS[animation];
   const frames = MOTIONS[animation].map(motion => {
-    const frame = drawFrame(art, source, motion, isAngel);
+    const frame = drawFrame(cutout, motion, isAngel);
     return facing === 'left' ? frame : mirrored(frame);
   });
   return { frames, frameMs, loops: !playsOnce };

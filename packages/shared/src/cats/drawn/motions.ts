@@ -9,6 +9,8 @@ export interface Motion {
   lean: number;
   /** Pixels off the ground. */
   hop: number;
+  /** A breath out takes one more row, however small the drawing is. */
+  exhales?: true;
   /** The share of it that shows over a box's rim, in place of standing. */
   overRim?: number;
 }
@@ -23,7 +25,7 @@ function peeking(overRim: number, lean = 0): Motion {
 
 function breathing(height: number, lean = 0): Motion[] {
   const full = move(height, lean);
-  const empty = move(height - 0.04, lean);
+  const empty: Motion = { ...full, exhales: true };
   return [full, full, empty, empty];
 }
 
@@ -36,8 +38,8 @@ export const MOTIONS: Readonly<Record<AnimationId, readonly Motion[]>> = {
   run: [move(0.84, 1), move(0.96, 3, 2), move(1, 2, 4), move(0.92, 0, 1)],
   sit: [STILL, STILL, ...breathing(1)],
   loaf: breathing(0.84),
-  sleep: breathing(0.72, 1),
-  curl: breathing(0.68, -1),
+  sleep: breathing(0.76, 1),
+  curl: breathing(0.72, -1),
   sprawl: [move(0.68, -3), move(0.72, -1), move(0.68, 2), move(0.72)],
   stretch: [
     move(0.92, 1),

@@ -27,19 +27,19 @@ const STRIDE: readonly Place[] = [
 
 function striding(depth: Depth, hipX: number, phase: number): LegPose {
   const [dx, dy] = STRIDE[phase % STRIDE.length] ?? [0, 0];
-  return leg(depth, [hipX, 25], [hipX + dx, 30 + dy]);
+  return leg(depth, [hipX, 26], [hipX + dx, 30 + dy]);
 }
 
 function walking(phase: number): Pose {
   const dip = phase % 3 === 0 ? 1 : 0;
   return {
     head: head('side', 9, 17 + dip),
-    body: body('standing', 17, 25 + dip),
+    body: body('standing', 16, 25 + dip),
     frontLeft: striding('near', 13, phase),
     frontRight: striding('far', 10, phase + 3),
     backLeft: striding('near', 24, phase + 3),
     backRight: striding('far', 22, phase),
-    tail: raisedTail(16 + dip, phase < 3 ? 0 : 1),
+    tail: raisedTail(16 + dip, phase > 1 && phase < 5 ? 1 : 0),
   };
 }
 
@@ -66,21 +66,21 @@ function approaching(step: number, sway: number): Pose {
 function leaving(step: number, sway: number): Pose {
   const bob = Math.abs(step);
   return {
-    head: head('back', 15, 16 - bob),
-    body: body('leaving', 15, 27 - bob),
+    head: head('back', 13, 17 - bob, { isBehind: true }),
+    body: body('leaving', 17, 27 - bob),
     backLeft:
-      step > 0 ? paw('front', 11, 28, 'palm') : leg('near', [11, 26], [11, 30]),
+      step > 0 ? paw('front', 15, 28, 'palm') : leg('near', [14, 26], [14, 30]),
     backRight:
-      step < 0 ? paw('front', 20, 28, 'palm') : leg('near', [19, 26], [19, 30]),
-    frontLeft: leg('far', [13, 24], [13, step < 0 ? 28 : 29]),
-    frontRight: leg('far', [17, 24], [17, step > 0 ? 28 : 29]),
+      step < 0 ? paw('front', 22, 28, 'palm') : leg('near', [21, 26], [21, 30]),
+    frontLeft: leg('far', [10, 22], [9, step < 0 ? 26 : 28]),
+    frontRight: leg('far', [17, 24], [17, step > 0 ? 27 : 29]),
     tail: tail(
       'front',
-      [15, 23],
-      [15 + sway, 20],
-      [15 + 2 * sway, 18],
-      [15 + 2 * sway, 15],
-      [15 + 3 * sway, 13]
+      [19, 21],
+      [21, 18],
+      [25 + sway, 15],
+      [25 + sway, 11],
+      [23 + 2 * sway, 8]
     ),
   };
 }
@@ -94,8 +94,8 @@ function galloping(
 ): Pose {
   const hipY = 25 - lift;
   return {
-    head: head('side', 9, 19 - lift, lift > 1 ? { ears: 'flat' } : {}),
-    body: body('standing', 16, 26 - lift, spread < 0 ? 0 : -1),
+    head: head('side', 9, 19 - lift),
+    body: body('standing', 15, 26 - lift, spread < 0 ? 0 : -1),
     frontLeft: leg('near', [12, hipY], [12 - spread, frontY]),
     frontRight: leg('far', [10, hipY], [9 - spread, frontY - 1]),
     backLeft: leg('near', [23, hipY], [23 + spread, backY]),
@@ -132,13 +132,21 @@ export const LANDING: Pose = {
 function clinging(reach: number, sway: number): Pose {
   const heave = Math.abs(reach);
   return {
-    head: head('side', 17, 16 - heave, { tilt: -1 }),
-    body: body('rearing', 18, 28 - heave),
-    frontLeft: leg('front', [16, 22], [9, 22 - 2 * reach], 'curled'),
-    frontRight: leg('far', [13, 19], [7, 17 + 2 * reach], 'curled'),
-    backLeft: leg('near', [18, 26], [12, 29 + reach], 'curled'),
-    backRight: leg('far', [15, 25], [9, 27 - reach], 'curled'),
-    tail: tail('far', [24, 26], [26, 29], [28, 29], [29, 27], [28 + sway, 23]),
+    head: head('side', 18 - heave, 16, { tilt: -1 }),
+    body: body('rearing', 19, 28 - heave, -1),
+    frontLeft: leg('near', [16, 23], [8, 23 - reach], 'curled'),
+    frontRight: leg('far', [13, 19], [7, 15 + 2 * reach], 'curled'),
+    backLeft: leg('near', [18, 25], [13, 29 + reach]),
+    backRight: leg('far', [15, 25], [10, 28 - reach]),
+    tail: tail(
+      'far',
+      [23, 25],
+      [24, 28],
+      [26, 29],
+      [28, 29],
+      [29, 28],
+      [29, 27 - sway]
+    ),
   };
 }
 
@@ -155,12 +163,12 @@ export const MOVING = {
   },
   walkAway: {
     frameMs: 170,
-    poses: [leaving(1, 2), leaving(0, 1), leaving(-1, -2), leaving(0, -1)],
+    poses: [leaving(1, 2), leaving(0, 2), leaving(-1, 1), leaving(0, 1)],
   },
   run: {
     frameMs: 85,
     poses: [
-      galloping(3, 6, 26, 26),
+      galloping(3, 5, 26, 26),
       galloping(1, 3, 30, 27),
       galloping(0, -2, 30, 29),
       galloping(1, -3, 28, 30),

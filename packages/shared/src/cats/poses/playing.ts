@@ -109,7 +109,7 @@ export const PLAYING = {
       PAW_POISED,
       pushing(leg('near', [11, 24], [3, 28], 'curled'), 11, {
         tilt: 1,
-        eyes: 'drowsy',
+        eyes: 'wide',
       }),
       pushing(leg('near', [11, 23], [4, 25], 'palm'), 12, { eyes: 'happy' }),
     ],

@@ -18,6 +18,8 @@ export interface HeadPose {
   ears?: 'flat' | 'twitch';
   /** 1 dips the side that the cat faces; -1 lifts it. */
   tilt?: 1 | -1;
+  /** The rump hides the chin, as when the cat walks away. */
+  isBehind?: true;
 }
 
 export interface LegPose {

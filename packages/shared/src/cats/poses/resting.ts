@@ -14,28 +14,20 @@ import {
 function loafing(expression: Expression, swell: number, tipY = 29): Pose {
   return {
     head: head('front', 12, 22, expression),
-    body: body('lying', 16, 30, swell),
+    body: body('lying', 17, 30, swell),
     frontRight: paw('front', 8, 30),
     frontLeft: paw('front', 14, 30),
-    tail: tail('front', [28, 26], [29, 27], [27, 29], [22, 29], [20, tipY]),
+    tail: tail('front', [28, 26], [28, 28], [27, 29], [22, 29], [20, tipY]),
   };
 }
 
 function sleeping(swell: number, expression: Expression = {}): Pose {
   return {
     head: head('front', 12, 24, { eyes: 'shut', tilt: 1, ...expression }),
-    body: body('lying', 16, 30, swell - 2),
+    body: body('lying', 17, 30, swell - 1),
     frontRight: paw('front', 5, 30),
     frontLeft: paw('front', 18, 30),
-    backLeft: paw('near', 24, 30),
-    tail: tail(
-      'far',
-      [28, 25],
-      [29, 23],
-      [29, 19],
-      [27, 17 - swell],
-      [26, 17 - swell]
-    ),
+    tail: tail('near', [28, 25], [29, 26], [29, 28], [28, 29], [23, 29]),
   };
 }
 
@@ -54,31 +46,31 @@ function sprawling(
   expression: Expression = {}
 ): Pose {
   return {
-    head: head('side', 9, 22, { eyes: 'happy', tilt: 1, ...expression }),
-    body: body('bellyUp', 17, 30),
-    frontLeft: leg('far', [20, 21], [21, 17 - wave], 'palm'),
-    frontRight: paw('front', 12 + wave, 30, 'palm'),
-    backLeft: leg('near', [25, 22], [28, 20 - kick], 'sole'),
-    backRight: paw('near', 23, 30 - kick, 'sole'),
-    tail: tail('far', [27, 29], [29, 29], [29, 24 + wave]),
+    head: head('front', 12, 15, { eyes: 'happy', tilt: 1, ...expression }),
+    body: body('bellyUp', 16, 29),
+    frontLeft: leg('far', [22, 20], [26, 16 - wave], 'palm'),
+    frontRight: leg('near', [8, 22], [4, 25 + wave], 'palm'),
+    backLeft: paw('front', 27, 25 - kick, 'sole'),
+    backRight: paw('front', 13 - kick, 30, 'sole'),
+    tail: tail('far', [22, 28], [24, 29], [28, 29], [29, 29 - wave]),
   };
 }
 
 function crouching(noseX: number, tipX: number, expression: Expression): Pose {
   return {
     head: head('side', noseX, 23, expression),
-    body: body('lying', 15, 29, -2),
+    body: body('lying', 14, 29, -1),
     frontRight: paw('front', 6, 30),
     frontLeft: paw('front', 13, 30),
     backLeft: paw('near', 22, 30),
-    tail: tail('far', [27, 25], [29, 23], [29, 19], [tipX, 16]),
+    tail: tail('far', [26, 28], [27, 28], [29, 26], [29, 23], [tipX, 20]),
   };
 }
 
 export const CROUCH = crouching(10, 28, { eyes: 'wide' });
 
 const WARY = crouching(10, 29, { eyes: 'wide', ears: 'flat' });
-const SHRINKING = crouching(11, 27, { eyes: 'wide', ears: 'flat' });
+const SHRINKING = crouching(11, 28, { eyes: 'wide', ears: 'flat' });
 const LOAF_OUT = loafing({ eyes: 'happy' }, 0);
 const LOAF_IN = loafing({ eyes: 'happy' }, 1);
 const LOAF_AWAKE = loafing({}, 0, 27);

@@ -13,15 +13,23 @@ import {
   type Pose,
 } from './pose';
 
-const TAIL_IN = tail('far', [25, 29], [26, 29], [29, 26], [29, 23], [27, 20]);
+const TAIL_IN = tail(
+  'far',
+  [25, 29],
+  [27, 28],
+  [29, 26],
+  [29, 23],
+  [28, 22],
+  [28, 21]
+);
 const TAIL_UP = tail(
   'far',
   [25, 29],
-  [26, 29],
-  [28, 27],
+  [27, 28],
+  [28, 26],
   [28, 23],
-  [29, 21],
-  [29, 19]
+  [29, 22],
+  [29, 20]
 );
 
 const SIT: Pose = {
@@ -30,7 +38,7 @@ const SIT: Pose = {
   frontRight: leg('near', [12, 26], [12, 30]),
   frontLeft: leg('near', [18, 26], [18, 30]),
   backRight: paw('near', 8, 30),
-  backLeft: paw('near', 22, 30),
+  backLeft: paw('near', 23, 30),
   tail: TAIL_IN,
 };
 
@@ -50,12 +58,12 @@ const CALL = sitting({ eyes: 'happy', mouth: 'wide' }, 15, { tail: TAIL_UP });
 
 function washing(expression: Expression, noseY: number, toe: Place): Pose {
   return sitting({ eyes: 'shut', ...expression }, noseY, {
-    frontRight: leg('front', [10, 25], toe, 'curled'),
+    frontRight: leg('front', [9, 25], toe, toe[1] > 21 ? 'palm' : 'curled'),
   });
 }
 
-const LICK = washing({ mouth: 'lick' }, 17, [12, 23]);
-const SWALLOW = washing({}, 16, [12, 22]);
+const LICK = washing({ mouth: 'lick', tilt: 1 }, 17, [11, 24]);
+const SWALLOW = washing({ eyes: 'happy' }, 16, [10, 23]);
 
 function lookingOut(gaze: HeadPose, ...line: Place[]): Pose {
   return {
@@ -97,7 +105,7 @@ export const SITTING = {
   yawn: {
     frameMs: 220,
     poses: [
-      sitting({ eyes: 'drowsy' }),
+      SIT,
       sitting({ eyes: 'shut', mouth: 'open' }),
       GAPE,
       GAPE,

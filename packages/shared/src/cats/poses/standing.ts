@@ -31,9 +31,9 @@ const HIND_LEGS = {
 function feeding(noseY: number, sway: number, expression: Expression): Pose {
   return {
     head: head('side', 9, noseY, expression),
-    body: body('bowing', 17, 28),
-    frontLeft: leg('near', [16, 26], [16, 30]),
-    frontRight: leg('far', [12, 26], [12, 30]),
+    body: body('bowing', 18, 28),
+    frontLeft: leg('near', [15, 26], [15, 30]),
+    frontRight: leg('far', [11, 26], [10, 30]),
     ...HIND_LEGS,
     tail: raisedTail(16, sway),
   };
@@ -42,7 +42,7 @@ function feeding(noseY: number, sway: number, expression: Expression): Pose {
 function stretching(reach: number, expression: Expression): Pose {
   return {
     head: head('side', 10, 21 + Math.min(1, reach), expression),
-    body: body('bowing', 17, 28, reach + 1),
+    body: body('bowing', 18, 28, reach + 1),
     frontLeft: leg('near', [16, 28], [11 - reach, 30], 'flat'),
     frontRight: leg('near', [10, 28], [5 - reach, 30], 'flat'),
     ...HIND_LEGS,
@@ -58,7 +58,7 @@ function bunting(
 ): Pose {
   return {
     head: head('side', noseX, noseY, { eyes: 'happy', ...expression }),
-    body: body('standing', 17, 25),
+    body: body('standing', 16, 25),
     frontLeft: leg('near', [13, 25], [14, 30]),
     frontRight: leg('far', [10, 25], [10, 30]),
     ...HIND_LEGS,
@@ -66,10 +66,10 @@ function bunting(
   };
 }
 
-const BITE = feeding(25, 0, { eyes: 'shut', mouth: 'open' });
-const CHEW = feeding(23, 1, { eyes: 'happy' });
-const LAP = feeding(25, 0, { eyes: 'shut', mouth: 'lick' });
-const SIP = feeding(24, 0, { eyes: 'shut' });
+const BITE = feeding(24, 0, { eyes: 'shut', mouth: 'open' });
+const CHEW = feeding(22, 1, { eyes: 'happy' });
+const LAP = feeding(24, 0, { eyes: 'shut', mouth: 'lick' });
+const SIP = feeding(23, 0, { eyes: 'shut' });
 const EASING = stretching(1, { eyes: 'shut' });
 const FULL_STRETCH = stretching(2, {
   eyes: 'squeezed',
@@ -85,7 +85,7 @@ export const STANDING = {
       SIP,
       BITE,
       CHEW,
-      feeding(23, 2, { eyes: 'happy', mouth: 'open' }),
+      feeding(22, 2, { eyes: 'happy', mouth: 'open' }),
       CHEW,
     ],
   },
@@ -97,8 +97,8 @@ export const STANDING = {
       LAP,
       SIP,
       LAP,
-      feeding(24, 1, { mouth: 'lick' }),
-      feeding(24, 1, {}),
+      feeding(23, 1, { mouth: 'lick' }),
+      feeding(23, 1, {}),
     ],
   },
   stretch: {

@@ -5,7 +5,15 @@ import type { BodyMap } from '../art/bodyMaps';
 import { FUR } from '../art/furColors';
 import type { CatLook, Facing, Markings } from '../look';
 import type { Grid } from './grid';
-import { isWarm, lightness, mix, rampOf, WHITE, type Ramp } from './ramp';
+import {
+  isWarm,
+  lightness,
+  mix,
+  multiply,
+  rampOf,
+  WHITE,
+  type Ramp,
+} from './ramp';
 
 /**
  * `.`, `2` and `3` are the look's colours; `l`, `m` and `n` step from the first
@@ -15,6 +23,8 @@ type Dye = '.' | '2' | '3' | 'l' | 'm' | 'n' | 's' | 'p';
 
 /** Whatever a layout leaves out has the first colour. */
 export interface CoatLayout {
+  /** The second colour is fine stripes or spots, too small to shade or outline. */
+  isTabby?: true;
   face?: Grid;
   nape?: Grid;
   body?: BodyMap;
@@ -67,6 +77,15 @@ function beside(main: Ramp, fur: Ramp): Ramp {
   };
 }
 
+/** A tabby's outline stays darker than its stripes, or they would run together. */
+function groundOf({ colors }: CatLook, { isTabby }: CoatLayout): Ramp {
+  const ground = rampOf(colorOf(colors[0]));
+  const stripe = rampOf(colorOf(colors[1]));
+  return isTabby && lightness(stripe.base) < lightness(ground.outline) + 0.06
+    ? { ...ground, outline: mix(ground.outline, stripe.outline, 0.7) }
+    : ground;
+}
+
 function paleOf(main: Ramp): Ramp {
   if (main.isDark) return { ...rampOf(main.light), outline: main.outline };
   if (!isWarm(main.base))
@@ -85,23 +104,36 @@ export function coatOf(
   layout: CoatLayout,
   facing: Facing
 ): Coat {
-  const main = rampOf(colorOf(look.colors[0]));
+  const main = groundOf(look, layout);
   const ramps = new Map<string, Ramp>();
   const furOf = (hex: string) => {
     const fur = ramps.get(hex) ?? beside(main, rampOf(colorOf(hex)));
     ramps.set(hex, fur);
     return fur;
   };
-  const second = furOf(look.colors[1]);
-  // Going by way of the shade keeps blends of cream and brown from greying.
+  const patch = furOf(look.colors[1]);
+  const asMark = (fur: Ramp): Ramp =>
+    layout.isTabby
+      ? { ...main, shade: fur.base, base: fur.base, light: fur.base }
+      : fur;
+  // Starting from a deepened shade keeps blends of cream and brown from greying.
+  const toasted = multiply(main.base, main.shade);
   const blend = (share: number) =>
-    rampOf(mix(mix(main.base, main.shade, 0.6), second.base, share));
+    asMark(
+      rampOf(
+        mix(
+          layout.isTabby ? main.base : mix(main.shade, toasted, share),
+          patch.base,
+          share
+        )
+      )
+    );
   const dyes = new Map<string, Ramp>(
     Object.entries({
       '.': main,
-      '2': second,
+      '2': asMark(patch),
       '3': furOf(look.colors[2]),
-      l: blend(0.08),
+      l: blend(0.04),
       m: blend(0.3),
       n: blend(0.58),
       s: { ...main, base: mix(main.base, main.light, 0.6), shade: main.base },

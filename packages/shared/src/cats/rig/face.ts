@@ -24,16 +24,25 @@ const PINK = colorOf(PALETTE.rose[3]);
 const PALE_LID = colorOf(PALETTE.ink[5]);
 const EYE_CORNER = { x: 7, y: -3 };
 const BROW_ROW = -6;
+const DUSKY_FUR = 0.54;
 
 function eyeColor(letter: string, iris: Color, fur: Ramp): Color {
   if (letter === '*') return WHITE;
   if (letter === 'O') return INK;
   if (letter === '-') return fur.isDark ? PALE_LID : INK;
-  if (fur.isDark) return lightness(iris) < 0.5 ? mix(iris, WHITE, 0.25) : iris;
-  // On pale fur a bright iris looks tearful, so it deepens towards the lid.
+  const bright = lightness(iris) < 0.5 ? mix(iris, WHITE, 0.25) : iris;
+  if (fur.isDark) return bright;
   const deep = mix(iris, multiply(iris, iris), 0.6);
-  if (letter === 'U') return mix(deep, INK, 0.85);
-  return mix(deep, INK, letter === 'Q' ? 0.5 : 0.25);
+  if (letter === 'U') return mix(deep, INK, 0.88);
+  if (lightness(fur.base) < DUSKY_FUR) return bright;
+  // An iris as pale as the fur around it flattens the eye and looks tearful.
+  const palest = Math.min(0.52, lightness(fur.base) - 0.27);
+  const shown = mix(
+    deep,
+    INK,
+    Math.max(0.1, 1.15 * (1 - palest / lightness(deep)))
+  );
+  return letter === 'Q' ? mix(shown, INK, 0.5) : shown;
 }
 
 function drawEye(
@@ -43,11 +52,13 @@ function drawEye(
   breed: Breed,
   coat: Coat
 ): void {
-  const shape =
-    EYES[pose.eyes ?? (breed.face === 'almondEyed' ? 'almond' : 'open')];
   const iris = colorOf(coat.markings[side === 1 ? 'leftEye' : 'rightEye']);
   const corner = EYE_CORNER.x - canvas.squeeze;
   const fur = canvas.furAt(side * (corner - 1), EYE_CORNER.y + 1);
+  // On dark fur the whole rim is bright, and an almond's corner would square it.
+  const isAlmond = breed.face === 'almondEyed' && !fur.isDark;
+  const shape = EYES[pose.eyes ?? (isAlmond ? 'almond' : 'open')];
+  const colors: Record<string, Color> = {};
   for (const { x, y, letter } of shape.cells) {
     // The eyes mirror each other, but both glints face the same light.
     const isPupil = letter === '*' || letter === 'O';
@@ -56,7 +67,7 @@ function drawEye(
     canvas.paint(
       side * (corner - x),
       EYE_CORNER.y + y,
-      eyeColor(shown, iris, fur),
+      (colors[shown] ??= eyeColor(shown, iris, fur)),
       fur
     );
   }

@@ -78,13 +78,15 @@ export function figureOf(pose: Pose, breed: Breed, coat: Coat): Figure {
   const { layer: head, crown } = drawHead(pose.head, fit.rise, breed, coat);
   const hasRuff =
     breed.fur === 'long' && pose.body && pose.head.view !== 'back';
+  const trunk = [
+    ...limbs.far,
+    pose.body ? drawTrunk(pose.body, breed, coat) : [],
+    ...limbs.near,
+    hasRuff ? drawRuff(crown, coat) : [],
+  ];
   return {
     layers: [
-      ...limbs.far,
-      pose.body ? drawTrunk(pose.body, breed, coat) : [],
-      ...limbs.near,
-      hasRuff ? drawRuff(crown, coat) : [],
-      head,
+      ...(pose.head.isBehind ? [head, ...trunk] : [...trunk, head]),
       ...limbs.front,
     ],
     halo: { x: crown.x - (HALO.width >> 1), y: crown.y - HALO_ABOVE_CROWN },

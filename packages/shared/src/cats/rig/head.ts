@@ -2,7 +2,7 @@
 
 import { colorOf, type Color, type Point } from '../../pixels/image';
 import { PALETTE } from '../../pixels/palette';
-import { EARS } from '../art/ears';
+import { EARS, type Ear } from '../art/ears';
 import { MAP_NOSE } from '../art/faceMaps';
 import { NOSE_ROW, SKULLS } from '../art/skulls';
 import type { Breed } from '../breeds';
@@ -10,7 +10,7 @@ import type { HeadPose } from '../poses/pose';
 import type { Coat } from './coat';
 import { drawFace, type HeadCanvas } from './face';
 import { letterAt, widened } from './grid';
-import { nudgeInside, toneOf, type Dab, type Layer } from './layer';
+import { LAST_FUR, nudgeInside, toneOf, type Dab, type Layer } from './layer';
 import type { Ramp } from './ramp';
 
 export interface Head {
@@ -28,7 +28,7 @@ const INNER_EAR = colorOf(PALETTE.rose[3]);
 const DARK_INNER_EAR = colorOf(PALETTE.rose[2]);
 
 function sideOfMuzzle(x: number): number {
-  return Math.abs(x) > MUZZLE_REACH ? Math.sign(x) : 0;
+  return x > MUZZLE_REACH ? 1 : x < -MUZZLE_REACH ? -1 : 0;
 }
 
 function drawEar(
@@ -38,27 +38,30 @@ function drawEar(
   breed: Breed,
   coat: Coat
 ): void {
-  const ear = EARS[breed.ears];
+  const pricked: Ear = EARS[breed.ears];
+  const isFlat = pose.ears === 'flat' || (pose.ears === 'twitch' && side === 1);
+  const ear = isFlat ? (pricked.laidBack ?? pricked) : pricked;
   const isOwnLeft = (side === 1) !== (pose.view === 'back');
   const isNotched = coat.markings.notchedEar === (isOwnLeft ? 'left' : 'right');
-  const isFlat = pose.ears === 'flat' || (pose.ears === 'twitch' && side === 1);
-  const turn = pose.view === 'side' ? 1 : 0;
+  // A turned head carries its near ear inwards and foreshortens the far one.
+  const overhang = Math.min(2, -ear.x - (NARROW_SKULL >> 1));
+  const inset =
+    pose.view !== 'side' ? 0 : side === 1 ? 1 : Math.max(1, overhang);
+  const middle = pose.view === 'side' ? 1 : 0;
   for (const cell of ear.shape.cells) {
     if (isNotched && cell.letter === 'X') continue;
-    const height = Math.max(0, EAR_ROOT_ROW - ear.y - cell.y);
-    const droop = isFlat ? Math.min(2, height >> 1) : 0;
-    const x = turn - side * (ear.x + cell.x + turn - droop);
-    const y = ear.y + cell.y + (isFlat ? 1 : 0);
+    const x = middle - side * (ear.x + cell.x + inset);
+    const y = ear.y + cell.y;
     const fur = coat.layout.ears
       ? coat.dye(coat.layout.ears)
       : canvas.furAt(x, y);
-    const isShaded =
-      side === 1 &&
-      !cell.isTop &&
-      ear.shape.rows[cell.y]?.search(/[^.]/) === cell.x;
-    const inner = fur.isDark ? DARK_INNER_EAR : INNER_EAR;
+    const isOuterEdge =
+      cell.x === 0 || letterAt(ear.shape, cell.x - 1, cell.y) === '.';
+    const isShaded = side === 1 && isOuterEdge && !cell.isTop;
     const outer = isShaded ? fur.shade : toneOf(fur, cell);
-    canvas.paint(x, y, cell.letter === 'I' ? inner : outer, fur);
+    const pink = fur.isDark ? DARK_INNER_EAR : INNER_EAR;
+    const showsPink = cell.letter === 'I' && pose.view !== 'back';
+    canvas.paint(x, y, showsPink ? pink : outer, fur);
   }
 }
 
@@ -77,6 +80,7 @@ export function drawHead(
   const squeeze = skull.width <= NARROW_SKULL ? 1 : turn;
   const map = view === 'back' ? coat.layout.nape : coat.layout.face;
   const across = view === 'back' ? -coat.across : coat.across;
+  const noseY = Math.min(nose[1] - rise, LAST_FUR - CHIN_ROW - 1);
   const layer: Dab[] = [];
 
   const canvas: HeadCanvas = {
@@ -88,10 +92,10 @@ export function drawHead(
     paint(x: number, y: number, color: Color, fur: Ramp) {
       layer.push({
         x: nose[0] + x,
-        y: nose[1] - rise + y - tilt * sideOfMuzzle(x),
+        y: noseY + y - tilt * sideOfMuzzle(x),
         color,
         outline: fur.outline,
-        joins: y === CHIN_ROW && Math.abs(x) <= (view === 'back' ? 5 : 3),
+        joins: y === CHIN_ROW && Math.abs(x) <= 3,
       });
     },
   };
@@ -110,6 +114,6 @@ export function drawHead(
   for (const dab of layer) dab.x += nudge;
   return {
     layer,
-    crown: { x: nose[0] + turn + nudge, y: nose[1] - rise - NOSE_ROW },
+    crown: { x: nose[0] + turn + nudge, y: noseY - NOSE_ROW },
   };
 }

@@ -1,10 +1,7 @@
 // A body part as coloured pixels, and the stacking that outlines the parts.
 
 import {
-  CLEAR,
   createImage,
-  getPixel,
-  setPixel,
   type Color,
   type PixelImage,
   type Point,
@@ -38,8 +35,8 @@ export function nudgeInside(part: readonly Point[]): number {
   let left = FIRST_FUR;
   let right = LAST_FUR;
   for (const { x } of part) {
-    left = Math.min(left, x);
-    right = Math.max(right, x);
+    if (x < left) left = x;
+    if (x > right) right = x;
   }
   return FIRST_FUR - left + LAST_FUR - right;
 }
@@ -47,19 +44,16 @@ export function nudgeInside(part: readonly Point[]): number {
 /** The first layer is the farthest. */
 export function flatten(layers: readonly Layer[]): PixelImage {
   const image = createImage(CAT_SIZE, CAT_SIZE);
-  const edge = (dab: Dab, x: number, y: number) => {
-    if (!dab.joins || getPixel(image, x, y) === CLEAR) {
-      setPixel(image, x, y, dab.outline);
-    }
-  };
+  const { pixels, width } = image;
   for (const layer of layers) {
-    for (const dab of layer) {
-      edge(dab, dab.x - 1, dab.y);
-      edge(dab, dab.x + 1, dab.y);
-      edge(dab, dab.x, dab.y - 1);
-      edge(dab, dab.x, dab.y + 1);
+    for (const { x, y, outline, joins } of layer) {
+      const at = y * width + x;
+      if (!joins || !pixels[at - 1]) pixels[at - 1] = outline;
+      if (!joins || !pixels[at + 1]) pixels[at + 1] = outline;
+      if (!joins || !pixels[at - width]) pixels[at - width] = outline;
+      if (!joins || !pixels[at + width]) pixels[at + width] = outline;
     }
-    for (const { x, y, color } of layer) setPixel(image, x, y, color);
+    for (const { x, y, color } of layer) pixels[y * width + x] = color;
   }
   return image;
 }

@@ -1,14 +1,13 @@
 // Draws a leg from hip to toe, with its sock and paw.
 
-import type { Point } from '../../pixels/image';
+import { colorOf, type Point } from '../../pixels/image';
+import { PALETTE } from '../../pixels/palette';
 import { PAWS } from '../art/paws';
 import type { Breed } from '../breeds';
 import type { LegId, LegPose } from '../poses/pose';
 import type { Coat } from './coat';
 import { clamp } from './grid';
 import { FIRST_FUR, LAST_FUR, toneOf, type Dab, type Layer } from './layer';
-import { colorOf } from '../../pixels/image';
-import { PALETTE } from '../../pixels/palette';
 import type { Ramp } from './ramp';
 import { bandAt, brushOf, stroke, trace } from './stroke';
 

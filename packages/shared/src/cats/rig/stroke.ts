@@ -38,7 +38,7 @@ const BRUSHES: Readonly<Record<number, Grid>> = {
     ..FF..
     .FFFF.
     FFFFFF
-    FFFFFF
+    .FFFF.
     .FFFF.
     ..FF..
   `,

@@ -5,10 +5,20 @@ import { BODIES, RUFF, type Body } from '../art/bodies';
 import type { Breed } from '../breeds';
 import type { BodyPose } from '../poses/pose';
 import type { Coat } from './coat';
-import { heightened, letterAt, widened, type Cell, type Grid } from './grid';
+import {
+  clamp,
+  heightened,
+  letterAt,
+  widened,
+  type Cell,
+  type Grid,
+} from './grid';
 import { FIRST_FUR, LAST_FUR, toneOf, type Dab, type Layer } from './layer';
 import type { Ramp } from './ramp';
 
+/** Columns at the rump, where the back rounds off and a pattern stays level. */
+const RUMP_CURVE = 5;
+const SPINE_REACH = 2;
 const TUFT_SPACING = 3;
 const RUFF_BELOW_CROWN = 11;
 
@@ -44,25 +54,21 @@ function patternDye(
   const { flank, upright } = coat.layout.body;
   if (view === 'level') {
     // Patterns hang from the spine, so they follow an arched or sloping back.
-    const column = Math.min(x, shape.width - 5);
-    const spine = shape.rows.findIndex(row => row.charAt(column) !== '.');
+    const spine = shape.tops[clamp(x, 0, shape.width - RUMP_CURVE)] ?? 0;
     return letterAt(flank, x + flank.width - shape.width, y - spine);
   }
-  const row = y - Math.max(0, shape.height - upright.height - 1);
+  const row = y - clamp(shape.height - upright.height - 1, 0, y);
   const middle = upright.width >> 1;
-  const offset = x - (shape.width >> 1);
-  // Measured from the nearer edge, so a slim build keeps its side stripes.
-  const fromEdge = (shape.width >> 1) - Math.abs(offset);
-  const reach = Math.abs(offset) < 3 ? Math.abs(offset) : middle - fromEdge;
   if (view === 'profile') {
-    return letterAt(
-      upright,
-      middle + coat.across * Math.max(2, middle - (shape.width - 1 - x)),
-      row
-    );
+    const reach = clamp(middle - (shape.width - 1 - x), SPINE_REACH, middle);
+    return letterAt(upright, middle + coat.across * reach, row);
   }
+  // The flanks hang from the edges, so a slim build keeps its side stripes.
+  const offset = x - (shape.width >> 1);
+  const side = offset > SPINE_REACH ? 1 : offset < -SPINE_REACH ? -1 : 0;
+  const reach = offset + side * (middle - (shape.width >> 1));
   const across = view === 'back' ? -coat.across : coat.across;
-  return letterAt(upright, middle + across * Math.sign(offset) * reach, row);
+  return letterAt(upright, middle + across * reach, row);
 }
 
 function undersideFur({ letter }: Cell, coat: Coat): Ramp | undefined {
@@ -117,7 +123,7 @@ export function drawRuff(crown: Point, coat: Coat): Layer {
       y: crown.y + RUFF_BELOW_CROWN + cell.y,
       color: toneOf(fur, cell),
       outline: fur.outline,
-      joins: true,
+      joins: cell.y < 4,
     }))
     .filter(dab => dab.y < LAST_FUR - 2);
 }
