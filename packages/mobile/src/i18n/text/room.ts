@@ -1,5 +1,6 @@
-// Words.
+// The Living Room.
 
 import { defineText } from '../defineText';
+import doings from './roomDoings';
 
-export default defineText({ en: {}, 'zh-Hant': {}, 'zh-Hans': {}, ja: {} });
+export default defineText(doings);

@@ -5,20 +5,17 @@ import type { Ambience } from '../ambience';
 import type { BackgroundId } from '../geometry';
 import { BACKGROUNDS } from './backgrounds';
 import { paintCurtains } from './curtains';
+import type { Lighting } from './itemLight';
 import type { Pool } from './lightMap';
 import { paintNightLight } from './nightLight';
 import { Painter, type Bounds } from './painter';
-import { roomLight, type Lamp } from './roomLight';
+import { roomLight } from './roomLight';
 import { SHELL, tagAll } from './tones';
 import { paintSill, paintWindow } from './window';
 
-export interface BackdropOptions {
-  backgroundId: BackgroundId;
-  ambience: Ambience;
+export interface BackdropOptions extends Lighting {
   /** In whole room pixels. It may reach past the room on every side. */
   bounds: Bounds;
-  /** The lamps that are lit. Daylight outshines them. */
-  lights: readonly Lamp[];
 }
 
 /** The room before any light falls on it, with its pixels still tagged. */
