@@ -25,19 +25,19 @@ export async function startServices(platform: Platform) {
   const odometer = createOdometerService(core);
   const sources = createSourceService({ ...core, odometer });
   const counting = { ...core, odometer, sources };
-  const base = {
+  const walking = {
     ...counting,
     alarms: createAlarmService(counting),
     walks: createWalkService(counting),
     encounters: createEncounterService(core),
     settings: createSettingsService(core),
-    sound: createSoundService(core),
   };
-  await startRinger(base);
+  await startRinger(walking);
+  const inPocket = { ...walking, pocket: createPocketService(walking) };
+  const base = { ...inPocket, sound: createSoundService(inPocket) };
 
   const services = {
     ...base,
-    pocket: createPocketService(base),
     cats: createCatService(base),
     rooms: createRoomService(base),
     roomLife: createRoomLifeService(base),

@@ -7,11 +7,11 @@ import {
 } from '@pawchime/shared/sound/catalog';
 import type { Core } from '../core/core';
 import { watchChime } from './chime';
-import { createTapeDeck } from './tapeDeck';
+import { createTapeDeck, type Pocket } from './tapeDeck';
 
 type MusicRequest = () => MusicId | undefined;
 
-export function createSoundService(core: Core) {
+export function createSoundService(core: Core & { pocket: Pocket }) {
   const { store, platform, notices } = core;
   const { isOpen } = platform.system;
   const isChiming = watchChime(core);
@@ -37,10 +37,9 @@ export function createSoundService(core: Core) {
   }
 
   function followRequests(): void {
-    const id =
-      mayBeHeard() && !tapes.get().tapeId
-        ? [...requests].at(-1)?.()
-        : undefined;
+    const isWanted =
+      mayBeHeard() && !tapes.get().tapeId && !store.get().settings.isMusicMuted;
+    const id = isWanted ? [...requests].at(-1)?.() : undefined;
     if (id === music?.id) return;
     music?.stop();
     music = id && { id, stop: play(MUSIC[id].sound, Infinity) };
@@ -68,13 +67,11 @@ export function createSoundService(core: Core) {
       effects.set(id, play(id, 1));
     },
 
-    /** Plays the current room's music, unless muted. Returns the function that leaves. */
+    /** Plays the current room's music. Returns the function that leaves. */
     enterRoom: () =>
       requestMusic(() => {
         const { settings, rooms } = store.get();
-        return settings.isMusicMuted
-          ? undefined
-          : rooms[settings.currentRoomId]?.musicTrackId;
+        return rooms[settings.currentRoomId]?.musicTrackId;
       }),
 
     /** Returns the function that ends the preview. */

@@ -9,6 +9,10 @@ import { MINUTE } from '@pawchime/shared/time/localTime';
 import { createSignal, type Signal } from '../../helpers/signal';
 import type { Core } from '../core/core';
 
+export interface Pocket {
+  holdAwake(reason: 'tape'): () => void;
+}
+
 interface Deck {
   tapeId: TapeId | null;
   /** Null plays until stopped. The choice is kept for the next tape. */
@@ -19,11 +23,12 @@ interface Deck {
 const EMPTY_DECK: Deck = { tapeId: null, sleepMinutes: null, stopsAt: null };
 
 export function createTapeDeck(
-  { platform, clock, notices, lifecycle }: Core,
+  { platform, clock, notices, lifecycle, pocket }: Core & { pocket: Pocket },
   isChiming: Signal<boolean>
 ) {
   const deck = createSignal(EMPTY_DECK);
   let cancels: (() => void)[] = [];
+  let letSleep: (() => void) | undefined;
 
   function load(tapeId: TapeId | null, sleepMinutes: number | null): void {
     const stopsAt =
@@ -55,6 +60,13 @@ export function createTapeDeck(
     if (stopsAt) cancels.push(clock.after(msLeft, stop));
   }
 
+  /** Android would otherwise freeze or end the app in the middle of a tape. */
+  function stayAwakeWhilePlaying({ tapeId }: Deck): void {
+    if (!tapeId) letSleep?.();
+    letSleep = tapeId ? (letSleep ?? pocket.holdAwake('tape')) : undefined;
+  }
+
+  deck.subscribe(stayAwakeWhilePlaying);
   deck.subscribe(restartPlayers);
   isChiming.subscribe(restartPlayers);
   lifecycle.add({ stop: () => deck.set(EMPTY_DECK) });
