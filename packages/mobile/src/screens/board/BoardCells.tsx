@@ -1,0 +1,68 @@
+// The cells in view under their grid lines. Only this renders during a stroke.
+
+import { drawingImage } from '@pawchime/shared/cats/drawing';
+import { CAT_SIZE } from '@pawchime/shared/cats/look';
+import { tracePaths } from '@pawchime/shared/pixels/paths';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../../context/ThemeContext';
+import { useSignal } from '../../hooks/useStore';
+import type { Board } from './board';
+
+function linesEvery(cells: number): string {
+  return Array.from(
+    { length: CAT_SIZE / cells + 1 },
+    (_, line) => `M${line * cells} 0v${CAT_SIZE}M0 ${line * cells}h${CAT_SIZE}`
+  ).join('');
+}
+
+const GRIDS = [linesEvery(1), linesEvery(8)];
+const MIRROR_LINE = `M${CAT_SIZE / 2} 0v${CAT_SIZE}`;
+
+// A stroke changes a few colours, and the other paths need not render.
+const KeptPath = memo(Path);
+
+interface Props {
+  board: Board;
+  size: number;
+}
+
+export default function BoardCells({ board, size }: Props) {
+  const { colors } = useTheme();
+  const { drawing } = useSignal(board.history);
+  const stroke = useSignal(board.stroke);
+  const isMirrored = useSignal(board.isMirrored);
+  const { x, y, span } = useSignal(board.viewport);
+  const point = span / size;
+  return (
+    <View style={styles.cells}>
+      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${span} ${span}`}>
+        {tracePaths(drawingImage(stroke ?? drawing)).map(path => (
+          <KeptPath key={path.fill} {...path} />
+        ))}
+        {GRIDS.map(lines => (
+          <KeptPath
+            key={lines}
+            d={lines}
+            fill="none"
+            stroke={colors.text}
+            strokeOpacity={0.16}
+            strokeWidth={point / 2}
+          />
+        ))}
+        {isMirrored && (
+          <KeptPath
+            d={MIRROR_LINE}
+            stroke={colors.danger}
+            strokeWidth={2 * point}
+          />
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { flex: 1, pointerEvents: 'none' },
+});

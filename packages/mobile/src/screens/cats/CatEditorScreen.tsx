@@ -1,5 +1,0 @@
-// CatEditorScreen.
-
-export default function CatEditorScreen() {
-  return null;
-}

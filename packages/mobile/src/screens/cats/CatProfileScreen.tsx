@@ -1,5 +1,0 @@
-// CatProfileScreen.
-
-export default function CatProfileScreen() {
-  return null;
-}

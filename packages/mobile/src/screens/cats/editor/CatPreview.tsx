@@ -1,0 +1,78 @@
+// The cat in the form, alive on its room's floor, and the way to the Pixel Board.
+
+import { BREEDS } from '@pawchime/shared/cats/breeds';
+import { PATTERNS } from '@pawchime/shared/cats/patterns';
+import { useNavigation } from '@react-navigation/native';
+import { useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import CatSprite from '../../../components/CatSprite';
+import Chip from '../../../components/Chip';
+import IconButton from '../../../components/IconButton';
+import { useStore } from '../../../hooks/useStore';
+import { SPACE } from '../../../theme/theme';
+import FloorStage from '../FloorStage';
+import { useAppearance } from './catForm';
+
+/** Between them, these show both flanks, the belly and every paw. */
+const POSES = [
+  { animation: 'sit', facing: 'left' },
+  { animation: 'walk', facing: 'left' },
+  { animation: 'walk', facing: 'right' },
+  { animation: 'sprawl', facing: 'left' },
+  { animation: 'sleep', facing: 'left' },
+] as const;
+const TALL_PHONE = 700;
+
+function watchKeyboard(onChange: () => void) {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach(listener => listener.remove());
+}
+
+export default function CatPreview({ roomId }: { roomId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useStore(state => state.settings.language);
+  const scale = useWindowDimensions().height >= TALL_PHONE ? 4.5 : 3;
+  const cat = useAppearance();
+  const [turns, setTurns] = useState(0);
+  const isTyping = useSyncExternalStore(watchKeyboard, () =>
+    Keyboard.isVisible()
+  );
+
+  const look = cat.drawing
+    ? t('cats.yourDrawing')
+    : `${BREEDS[cat.breedId].names[language]}, ${PATTERNS[cat.patternId].names[language]}`;
+  return (
+    // With the keyboard up there is room for the field or the cat, not both.
+    <View style={isTyping && styles.hidden}>
+      <FloorStage roomId={roomId} scale={scale}>
+        <View accessible role="img" aria-label={t('cats.preview', { look })}>
+          <CatSprite cat={cat} scale={scale} {...POSES[turns % POSES.length]} />
+        </View>
+      </FloorStage>
+      <View style={[styles.corner, styles.left]}>
+        <IconButton
+          icon="reload"
+          label={t('cats.nextPose')}
+          onPress={() => setTurns(turns + 1)}
+        />
+      </View>
+      <Chip
+        label={t('cats.draw')}
+        onPress={() => navigation.navigate('PixelBoard', { cat, roomId })}
+        style={[styles.corner, styles.right]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  corner: { position: 'absolute', bottom: SPACE.s },
+  left: { left: SPACE.l },
+  right: { right: SPACE.l },
+});
