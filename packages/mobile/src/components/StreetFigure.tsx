@@ -2,21 +2,13 @@
 
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
 import { CAT_SHADOW } from '@pawchime/shared/room/scenery/effects';
-import {
-  STREET_GROUND_Y,
-  STREET_HEIGHT,
-} from '@pawchime/shared/street/streetLayers';
 import type { ComponentProps } from 'react';
-import {
-  PixelRatio,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '../theme/theme';
 import CatSprite from './CatSprite';
 import PixelArt from './PixelArt';
 import SpeechBubble from './SpeechBubble';
+import StreetSpot from './StreetSpot';
 
 interface Props extends ComponentProps<typeof CatSprite> {
   /** From 0 at the screen's left edge to 1 at its right. */
@@ -27,48 +19,29 @@ interface Props extends ComponentProps<typeof CatSprite> {
 export default function StreetFigure({ across, says, ...sprite }: Props) {
   const { scale } = sprite;
   const { width } = useWindowDimensions();
-  const size = CAT_SIZE * scale;
   const bubbleRoom = 2 * (Math.min(across, 1 - across) * width - SPACE.s);
+  const spot = { across, scale };
   return (
-    <View
-      style={[
-        styles.placed,
-        {
-          left: PixelRatio.roundToNearestPixel(across * width - size / 2),
-          bottom: (STREET_HEIGHT - STREET_GROUND_Y) * scale,
-        },
-      ]}
-    >
-      <View
-        style={[
-          styles.placed,
-          {
-            left: ((CAT_SIZE - CAT_SHADOW.width) / 2) * scale,
-            bottom: (-CAT_SHADOW.height / 2) * scale,
-          },
-        ]}
+    <>
+      <StreetSpot
+        {...spot}
+        x={-CAT_SHADOW.width / 2}
+        y={-CAT_SHADOW.height / 2}
       >
         <PixelArt image={CAT_SHADOW} scale={scale} />
-      </View>
-      <View>
+      </StreetSpot>
+      <StreetSpot {...spot} x={-CAT_SIZE / 2}>
         <CatSprite {...sprite} />
-      </View>
+      </StreetSpot>
       {says ? (
-        <View
-          style={[
-            styles.placed,
-            styles.words,
-            { bottom: size, width: bubbleRoom, left: (size - bubbleRoom) / 2 },
-          ]}
-        >
-          <SpeechBubble text={says} />
-        </View>
+        <StreetSpot {...spot} x={-bubbleRoom / 2 / scale} y={CAT_SIZE}>
+          <View style={[styles.words, { width: bubbleRoom }]}>
+            <SpeechBubble text={says} />
+          </View>
+        </StreetSpot>
       ) : null}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  placed: { position: 'absolute' },
-  words: { alignItems: 'center' },
-});
+const styles = StyleSheet.create({ words: { alignItems: 'center' } });

@@ -48,3 +48,4 @@ export const souvenirs = sqliteTable('souvenirs', {
 });
 
 export type Meeting = typeof meetings.$inferSelect;
+export type FoundSouvenir = typeof souvenirs.$inferSelect;

@@ -8,9 +8,11 @@ import { useAction } from '../../hooks/useAction';
 import { useSignal, useStore } from '../../hooks/useStore';
 import AlarmCallouts from '../alarms/AlarmCallouts';
 import AlarmSection from '../alarms/AlarmSection';
+import WaitingMeetingsCard from '../collection/WaitingMeetingsCard';
+import CompanionRow from './CompanionRow';
 import WalkFigures from './WalkFigures';
 
-export default function WalkDetails() {
+export default function WalkDetails({ isMeeting }: { isMeeting: boolean }) {
   const { t } = useTranslation();
   const { permissions } = useServices();
   const { location } = useSignal(permissions);
@@ -22,6 +24,8 @@ export default function WalkDetails() {
       {walk && <WalkFigures walk={walk} />}
       <AlarmCallouts />
       <AlarmSection />
+      {!isMeeting && <WaitingMeetingsCard />}
+      <CompanionRow />
       {location !== 'granted' && (
         <Callout
           icon="map-pin"

@@ -15,6 +15,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { SPACE } from '../../theme/theme';
 import WaitingMeetingsCard from '../collection/WaitingMeetingsCard';
 import WalkFigures from './WalkFigures';
+import WalkFinds from './WalkFinds';
 
 export default function WalkSummaryScreen({
   route,
@@ -38,6 +39,7 @@ export default function WalkSummaryScreen({
         <WalkFigures walk={walk} />
       </Card>
       <WaitingMeetingsCard />
+      <WalkFinds walkId={walk.id} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-// Answers to meetings, shared by the phone, its notifications and the watch.
+// Answers to meetings, shared by the phone, its notifications and the watch,
+// and what becomes of friends and souvenirs afterwards.
 
 import {
   FAMILIARITY_PER_CARE,
@@ -7,10 +8,12 @@ import {
   type Care,
 } from '@pawchime/shared/encounters/friendship';
 import { streetCatKind } from '@pawchime/shared/encounters/streetCats/kinds';
+import { current } from 'immer';
 import type { Meeting } from '../../db/schema/encounters';
 import type { State } from '../../db/state';
 import { moveIn } from '../cats/moveIn';
 import type { Core } from '../core/core';
+import { residentOf, stackOf } from './collection';
 import { meetingType } from './meetings';
 
 export type MeetingAnswer = Care | 'pickUp';
@@ -20,7 +23,7 @@ const DONE = { feed: 'isFed', pet: 'isPetted' } as const;
 export function createEncounterService({ store, platform }: Core) {
   function bringHome(draft: State, kindId: number): void {
     const progress = draft.streetCats[kindId];
-    if (!progress || !isFriend(progress) || progress.state === 'home') return;
+    if (!progress || !isFriend(progress) || residentOf(draft, kindId)) return;
     const { look, names, personality, habits } = streetCatKind(kindId);
     const { language } = draft.settings;
     progress.state = 'home';
@@ -76,12 +79,33 @@ export function createEncounterService({ store, platform }: Core) {
     if (answer !== 'pickUp' && isStranger) careFor(draft, meeting, answer);
   }
 
+  /** A room shows one of each. With none on the shelf, another room gives up its own. */
+  function putInRoom(draft: State, typeId: string): void {
+    const { currentRoomId } = draft.settings;
+    const stack = stackOf(current(draft.souvenirs), typeId);
+    const chosen =
+      stack.find(each => each.roomId === currentRoomId) ??
+      stack.find(each => each.roomId === null) ??
+      stack[0];
+    if (chosen)
+      draft.souvenirs[chosen.id] = { ...chosen, roomId: currentRoomId };
+  }
+
+  function putOnShelf(draft: State, souvenirId: string): void {
+    const souvenir = draft.souvenirs[souvenirId];
+    if (souvenir) souvenir.roomId = null;
+  }
+
   return {
     answerIn,
     answer: (meetingId: number, answer: MeetingAnswer) =>
       store.update(draft => answerIn(draft, meetingId, answer)),
     inviteBack: (kindId: number) =>
       store.update(draft => bringHome(draft, kindId)),
+    putInRoom: (typeId: string) =>
+      store.update(draft => putInRoom(draft, typeId)),
+    putOnShelf: (souvenirId: string) =>
+      store.update(draft => putOnShelf(draft, souvenirId)),
   };
 }
 

@@ -17,3 +17,7 @@ export function signatureOf(rhythm: string): Beat[] {
     gapMs: mark.endsWith(' ') ? SLOW_GAP_MS : QUICK_GAP_MS,
   }));
 }
+
+export function isSlow({ gapMs }: Beat): boolean {
+  return gapMs === SLOW_GAP_MS;
+}

@@ -1,0 +1,47 @@
+// Small pictures of who and what is waiting, the newest first.
+
+import { souvenirArt } from '@pawchime/shared/encounters/souvenirs/art';
+import {
+  streetCatAppearance,
+  streetCatKind,
+} from '@pawchime/shared/encounters/streetCats/kinds';
+import { StyleSheet, View } from 'react-native';
+import CatSprite from '../../components/CatSprite';
+import PixelArt from '../../components/PixelArt';
+import type { Meeting } from '../../db/schema/encounters';
+import { SPACE } from '../../theme/theme';
+
+const SCALE = 1.5;
+
+export default function MeetingQueue({ meetings }: { meetings: Meeting[] }) {
+  return (
+    <View style={styles.queue}>
+      {meetings
+        .toReversed()
+        .map(({ id, kindId, souvenirTypeId }) =>
+          kindId === null ? (
+            <PixelArt
+              key={id}
+              image={souvenirArt(souvenirTypeId)}
+              scale={SCALE}
+            />
+          ) : (
+            <CatSprite
+              key={id}
+              cat={streetCatAppearance(streetCatKind(kindId))}
+              scale={SCALE}
+            />
+          )
+        )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  queue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACE.xs,
+  },
+});

@@ -1,0 +1,74 @@
+// The answers to a meeting, in one row under the thumb.
+
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import IconButton from '../../components/IconButton';
+import { SPACE } from '../../theme/theme';
+import type { MeetingStage } from './useMeetingStage';
+
+interface Props {
+  stage: MeetingStage;
+  /** For the button that ends a meeting once it is over. */
+  leaveLabel: string;
+}
+
+export default function MeetingButtons({ stage, leaveLabel }: Props) {
+  const { t } = useTranslation();
+  // They stay while the cat leaves, so a second tap cannot hit what replaces them.
+  const isLeaving = stage.phase === 'leaving';
+  const { isFed, isPetted } = stage.meeting;
+  if (stage.isOver)
+    return (
+      <Button
+        icon="paw"
+        label={leaveLabel}
+        disabled={isLeaving}
+        onPress={stage.leave}
+      />
+    );
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon="close"
+        label={t('street.later')}
+        disabled={isLeaving}
+        onPress={stage.putOff}
+      />
+      {stage.type === 'stranger' ? (
+        <>
+          <Button
+            icon={isFed ? 'check' : 'fish'}
+            label={t('street.feed')}
+            variant={isFed ? 'secondary' : 'primary'}
+            disabled={isFed || isLeaving}
+            onPress={() => stage.give('feed')}
+            style={styles.answer}
+          />
+          <Button
+            icon={isPetted ? 'check' : 'hand'}
+            label={t('street.pet')}
+            variant={isFed ? 'primary' : 'secondary'}
+            disabled={isPetted || isLeaving}
+            onPress={() => stage.give('pet')}
+            style={styles.answer}
+          />
+        </>
+      ) : (
+        <Button
+          icon="gift"
+          label={t('street.pickUp')}
+          disabled={isLeaving}
+          onPress={() => stage.give('pickUp')}
+          style={styles.answer}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  answer: { flex: 1 },
+});
