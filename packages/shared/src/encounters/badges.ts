@@ -1,7 +1,8 @@
-// The small marks of the Collection: a friend's heart and a rarity's star.
+// The small marks of the Collection: a friend's heart and a rarity's stars.
 
-import { fromGrid } from '../pixels/image';
+import { createImage, fromGrid, stamp, type PixelImage } from '../pixels/image';
 import { PALETTE } from '../pixels/palette';
+import type { Rarity } from './streetCats/types';
 
 const { amber, rose } = PALETTE;
 
@@ -18,7 +19,7 @@ export const HEART_BADGE = fromGrid(
   { e: rose[0], s: rose[1], r: rose[2], w: rose[4] }
 );
 
-export const STAR_BADGE = fromGrid(
+const STAR = fromGrid(
   `
   ....e....
   ...ewe...
@@ -30,3 +31,16 @@ export const STAR_BADGE = fromGrid(
   eee...eee`,
   { e: amber[1], o: amber[2], y: amber[3], w: amber[4] }
 );
+
+function stars(count: number): PixelImage {
+  const pitch = STAR.width + 1;
+  const row = createImage(count * pitch - 1, STAR.height);
+  for (let star = 0; star < count; star++) stamp(row, STAR, star * pitch, 0);
+  return row;
+}
+
+export const RARITY_BADGES: Record<Rarity, PixelImage> = {
+  common: stars(1),
+  uncommon: stars(2),
+  rare: stars(3),
+};

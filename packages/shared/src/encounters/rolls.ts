@@ -8,7 +8,7 @@ import { STREET_CATS } from './streetCats/kinds';
 export const STEPS_PER_ROLL = 250;
 const CAT_CHANCE = 0.3;
 const SOUVENIR_CHANCE = 0.15;
-export const RARITIES = [
+const RARITIES = [
   { rarity: 'common', weight: 60 },
   { rarity: 'uncommon', weight: 30 },
   { rarity: 'rare', weight: 10 },

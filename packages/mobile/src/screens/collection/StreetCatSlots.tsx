@@ -1,8 +1,7 @@
-// The sixteen slots by rarity: a silhouette, a cat that was met, or a friend.
+// The sixteen slots: a silhouette, a cat that was met, or a friend.
 
-import { HEART_BADGE } from '@pawchime/shared/encounters/badges';
+import { HEART_BADGE, RARITY_BADGES } from '@pawchime/shared/encounters/badges';
 import { isFriend } from '@pawchime/shared/encounters/friendship';
-import { RARITIES } from '@pawchime/shared/encounters/rolls';
 import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
 import type { StreetCatKind } from '@pawchime/shared/encounters/streetCats/types';
 import { useNavigation } from '@react-navigation/native';
@@ -15,7 +14,6 @@ import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
 import { useStore } from '../../hooks/useStore';
 import { RADIUS, SPACE } from '../../theme/theme';
-import RarityMark from './RarityMark';
 import StreetCatPortrait from './StreetCatPortrait';
 
 const NARROWEST_SLOT = 84;
@@ -33,7 +31,9 @@ function Slot({ kind }: { kind: StreetCatKind }) {
   return (
     <Touchable
       label={
-        progress ? `${name}, ${standing}` : `${t('street.unknown')}, ${kind.id}`
+        progress
+          ? `${name}, ${standing}`
+          : `${t('street.unknown')}, ${t(`street.${kind.rarity}`)}`
       }
       onPress={() => navigate('StreetCat', { kindId: kind.id })}
       style={[
@@ -46,6 +46,7 @@ function Slot({ kind }: { kind: StreetCatKind }) {
         },
       ]}
     >
+      <PixelArt image={RARITY_BADGES[kind.rarity]} scale={1} />
       <StreetCatPortrait kind={kind} isMet={Boolean(progress)} scale={2} />
       <AppText variant="label" color={progress ? 'text' : 'muted'} centered>
         {progress ? name : t('street.unknownName')}
@@ -64,11 +65,10 @@ export default function StreetCatSlots() {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const met = useStore(state => Object.values(state.streetCats));
+  const gridWidth = width - 2 * (SPACE.l - SPACE.xs);
   const columns = Math.max(
     1,
-    Math.floor(
-      (width - 2 * SPACE.m) / (NARROWEST_SLOT * Math.max(1, fontScale))
-    )
+    Math.floor(gridWidth / (NARROWEST_SLOT * Math.max(1, fontScale)))
   );
   return (
     <>
@@ -81,37 +81,28 @@ export default function StreetCatSlots() {
               friends: met.filter(isFriend).length,
             })}
       </AppText>
-      {RARITIES.map(({ rarity }) => (
-        <View key={rarity} style={styles.group}>
-          <RarityMark rarity={rarity} />
-          <View style={styles.grid}>
-            {STREET_CATS.filter(kind => kind.rarity === rarity).map(kind => (
-              <View
-                key={kind.id}
-                testID="street-cat-slot"
-                style={[
-                  styles.cell,
-                  { width: `${Math.floor(1000 / columns) / 10}%` },
-                ]}
-              >
-                <Slot kind={kind} />
-              </View>
-            ))}
+      <View style={styles.grid}>
+        {STREET_CATS.map(kind => (
+          <View
+            key={kind.id}
+            style={[styles.cell, { width: Math.floor(gridWidth / columns) }]}
+          >
+            <Slot kind={kind} />
           </View>
-        </View>
-      ))}
+        ))}
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: SPACE.s },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   cell: { padding: SPACE.xs },
   slot: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: SPACE.xs,
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.xs,
     gap: 2,
     borderWidth: 1,
     borderRadius: RADIUS.m,

@@ -5,12 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { SPACE } from '../../theme/theme';
+import { useHasElapsed } from './useHasElapsed';
 import type { MeetingStage } from './useMeetingStage';
+
+/** Long enough that a double tap on the last answer does not skip the ending. */
+const MOVE_ON_AFTER_MS = 500;
 
 interface Props {
   stage: MeetingStage;
   /** For the button that ends a meeting once it is over. */
   leaveLabel: string;
+}
+
+function MoveOnButton({ stage, leaveLabel }: Props) {
+  const isReady = useHasElapsed(MOVE_ON_AFTER_MS);
+  return (
+    <Button
+      icon="paw"
+      label={leaveLabel}
+      disabled={!isReady || stage.phase === 'leaving'}
+      onPress={stage.leave}
+    />
+  );
 }
 
 export default function MeetingButtons({ stage, leaveLabel }: Props) {
@@ -19,14 +35,7 @@ export default function MeetingButtons({ stage, leaveLabel }: Props) {
   const isLeaving = stage.phase === 'leaving';
   const { isFed, isPetted } = stage.meeting;
   if (stage.isOver)
-    return (
-      <Button
-        icon="paw"
-        label={leaveLabel}
-        disabled={isLeaving}
-        onPress={stage.leave}
-      />
-    );
+    return <MoveOnButton stage={stage} leaveLabel={leaveLabel} />;
 
   return (
     <View style={styles.row}>

@@ -14,9 +14,10 @@ import { PHASE_MS, type MeetingStage } from './useMeetingStage';
 
 const ACROSS = 0.66;
 const CONFETTI_SPOTS = [
-  { x: -72, y: 14 },
-  { x: -32, y: 52 },
-  { x: 8, y: 8 },
+  { x: -84, y: 12 },
+  { x: -66, y: 60 },
+  { x: -2, y: 66 },
+  { x: 18, y: 8 },
 ];
 
 /** Points from the meeting place to just past the right edge. */

@@ -5,13 +5,13 @@ import type { AnimationId } from '@pawchime/shared/cats/animationIds';
 import { streetCatAppearance } from '@pawchime/shared/encounters/streetCats/kinds';
 import type { StreetCatKind } from '@pawchime/shared/encounters/streetCats/types';
 import { EFFECTS, FISH_TREAT } from '@pawchime/shared/room/scenery/effects';
-import { useEffect, useState } from 'react';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import PixelArt from '../../components/PixelArt';
 import Sprite from '../../components/Sprite';
 import StreetFigure from '../../components/StreetFigure';
 import StreetSpot from '../../components/StreetSpot';
 import { useStore } from '../../hooks/useStore';
+import { useHasElapsed } from './useHasElapsed';
 import type { MeetingStage } from './useMeetingStage';
 
 const REACTION_MS = 3200;
@@ -51,11 +51,7 @@ interface Props {
 export default function StreetCatFigure({ kind, stage, ...spot }: Props) {
   const language = useStore(state => state.settings.language);
   const isStill = useReducedMotion();
-  const [hasSettled, setHasSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasSettled(true), REACTION_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasSettled = useHasElapsed(REACTION_MS);
 
   const { answer, isMovingIn, phase } = stage;
   const figure = { ...spot, cat: streetCatAppearance(kind) };
