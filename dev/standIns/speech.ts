@@ -1,9 +1,8 @@
-// A stand-in.
+// Like most phones, the pretend one has no language model.
 
 import type { SpeechModel } from '@pawchime/mobile/src/platform/speech/types';
 import type { Host } from './host';
 
-export function createSpeechStandIn(host: Host) {
-  const adapter: SpeechModel = {};
-  return { adapter, host };
-}
+export const createSpeechStandIn: (host: Host) => {
+  adapter: SpeechModel;
+} = () => ({ adapter: { reply: async () => null } });

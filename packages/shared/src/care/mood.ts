@@ -4,6 +4,7 @@ import { HOUR } from '../time/localTime';
 
 export const STARTING_MOOD = 60;
 export const MAX_MOOD = 100;
+export const PETTING_POINTS = 5;
 const RESTING_MOOD = 50;
 const DRIFT_MS_PER_POINT = 2 * HOUR;
 

@@ -1,3 +1,8 @@
 // The phone's own language model.
 
-export type SpeechModel = object;
+import type { SpeechRequest } from '@pawchime/shared/speech/types';
+
+export interface SpeechModel {
+  /** The model's answer as unchecked JSON, or null where there is no model. */
+  reply(request: SpeechRequest): Promise<string | null>;
+}

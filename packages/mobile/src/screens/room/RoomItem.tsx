@@ -7,8 +7,8 @@ import {
   type Lighting,
 } from '@pawchime/shared/room/scenery/itemLight';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import PixelArt from '../../components/PixelArt';
+import Placed from './Placed';
 
 interface Props {
   item: PlacedItem;
@@ -26,21 +26,16 @@ export default memo(function RoomItem({
 }: Props) {
   const { back, front, left, top } = litItemArt(item, lighting, isEmpty);
   const depth = itemDepth(item);
-  const place = [styles.layer, { left: left * scale, top: top * scale }];
   return (
     <>
-      <View style={[place, { zIndex: depth.back }]}>
+      <Placed x={left} y={top} depth={depth.back} scale={scale}>
         <PixelArt image={back} scale={scale} />
-      </View>
+      </Placed>
       {front && (
-        <View style={[place, { zIndex: depth.front }]}>
+        <Placed x={left} y={top} depth={depth.front} scale={scale}>
           <PixelArt image={front} scale={scale} />
-        </View>
+        </Placed>
       )}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  layer: { position: 'absolute', pointerEvents: 'none' },
 });

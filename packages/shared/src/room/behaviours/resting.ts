@@ -34,9 +34,8 @@ function curlUp(turn: Turn): void {
   nap(turn, 'curl');
 }
 
-/** A cat lying down in a box could not be seen, so it sits with its eyes shut. */
-function dozeUpright({ script, seconds }: Turn): void {
-  script.act('peek', 3).act('petted', seconds, 'sleep').act('yawn', 1.6);
+function napCurled(turn: Turn): void {
+  nap(turn, 'curl');
 }
 
 function lounge({ script, seconds }: Turn): void {
@@ -63,7 +62,7 @@ export const RESTING = {
     interests: ['box'],
     share: 3,
     traits: { energy: 0.6, boldness: 0.6 },
-    plan: at(settledSeatFor('box'), dozeUpright),
+    plan: at(settledSeatFor('box'), napCurled),
   },
   napOnSofa: {
     ...NAP,
@@ -77,7 +76,7 @@ export const RESTING = {
     interests: ['tree'],
     share: 4,
     traits: { energy: 0.6, boldness: 0.7 },
-    plan: at(settledSeatFor('tree'), turn => nap(turn, 'curl')),
+    plan: at(settledSeatFor('tree'), napCurled),
   },
   loaf: {
     interests: [],

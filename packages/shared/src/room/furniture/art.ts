@@ -10,7 +10,7 @@ import {
   type PixelImage,
 } from '../../pixels/image';
 import { CELL } from '../geometry';
-import { furnitureKind } from './catalog';
+import { furnitureKind, holdsFood } from './catalog';
 import { drawingOf } from './drawings/drawingOf';
 import { CONTACT_SHADOW, Painter } from './painting/painter';
 import type { Shape } from './painting/shape';
@@ -43,8 +43,7 @@ export function furnitureArt(
   id: string,
   { empty = false }: { empty?: boolean } = {}
 ): FurnitureArt {
-  const isEaten =
-    empty && furnitureKind(id).spots.some(spot => spot.uses.includes('food'));
+  const isEaten = empty && holdsFood(id);
   const key = isEaten ? `${id} empty` : id;
   const art = artCache.get(key) ?? drawArt(id, isEaten);
   artCache.set(key, art);

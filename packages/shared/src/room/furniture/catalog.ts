@@ -27,3 +27,7 @@ export function furnitureKind(id: string): FurnitureKind {
   if (!kind) throw new Error(`Unknown furniture "${id}"`);
   return kind;
 }
+
+export function holdsFood(id: string): boolean {
+  return furnitureKind(id).spots.some(spot => spot.uses.includes('food'));
+}

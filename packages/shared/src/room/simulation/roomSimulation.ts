@@ -4,6 +4,7 @@
 import type { Point } from '../../pixels/image';
 import { createRandom } from '../../random/random';
 import { SECOND } from '../../time/localTime';
+import { itemDepth } from '../depth';
 import { startActivity } from './activity';
 import {
   fillBowls,
@@ -18,6 +19,7 @@ import { conditionsAt } from './conditions';
 import { setContents } from './contents';
 import { tidyForgottenObjects } from './objects';
 import { Seating } from './seating';
+import { nextRestackAt } from './stacking';
 import type { Cat, Room } from './state';
 import {
   dismissCat,
@@ -68,6 +70,16 @@ export class RoomSimulation {
   /** Nothing changes by itself before this instant. */
   nextChangeAt(): number {
     return nextChangeAt(this.room);
+  }
+
+  /** When something next passes in front of something else, or lands. */
+  nextRestackAt(): number {
+    const { cats, objects } = this.view();
+    return nextRestackAt(
+      [...cats.map(cat => cat.segment), ...objects.map(each => each.motion)],
+      this.room.items.flatMap(item => Object.values(itemDepth(item))),
+      this.room.now
+    );
   }
 
   /** Brings the room up to `at`, skipping any long gap or change of clock. */

@@ -1,0 +1,50 @@
+// The living room as a picture that fills its parent, with its cats and its toy.
+
+import { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import type { Room } from '../../db/schema/rooms';
+import { useIsVisible } from '../../hooks/useIsVisible';
+import { useSignal, useStore } from '../../hooks/useStore';
+import { itemsIn } from '../../services/roomLife/roomContents';
+import FeatherWand from './FeatherWand';
+import RoomBackdrop from './RoomBackdrop';
+import RoomBubble from './RoomBubble';
+import { frameRoom, type Viewport } from './roomFrame';
+import RoomFurniture from './RoomFurniture';
+import RoomLife from './RoomLife';
+import RoomTopBar from './RoomTopBar';
+import { useLighting } from './useLighting';
+
+interface Props extends Omit<Viewport, 'top'> {
+  room: Room;
+}
+
+export default function RoomScene({ room, width, height, bottom }: Props) {
+  const isVisible = useIsVisible();
+  const isToyOut = useSignal(useServices().roomLife.toy) !== null;
+  const items = useStore(state => itemsIn(state, room.id));
+  const lighting = useLighting(room.backgroundId, items);
+  // The wall runs on behind the status bar, which spares a small phone a size.
+  const frame = useMemo(
+    () => frameRoom({ width, height, top: 0, bottom }),
+    [width, height, bottom]
+  );
+  const { scale } = frame;
+  const { ambience } = lighting;
+  const isWallPale = ambience.light === 'day' && room.backgroundId !== 'loft';
+  return (
+    <>
+      {isVisible && (
+        <StatusBar barStyle={isWallPale ? 'dark-content' : 'light-content'} />
+      )}
+      <RoomBackdrop frame={frame} lighting={lighting}>
+        <RoomLife roomId={room.id} ambience={ambience} scale={scale} />
+        <RoomFurniture items={items} lighting={lighting} scale={scale} />
+      </RoomBackdrop>
+      {isToyOut && <FeatherWand frame={frame} />}
+      <RoomTopBar />
+      <RoomBubble frame={frame} />
+    </>
+  );
+}
