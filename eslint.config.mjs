@@ -49,12 +49,7 @@ const HERMES_SYNTAX = [
 ].map(selector => ({ selector, message: HERMES_LACKS }));
 
 export default defineConfig(
-  globalIgnores([
-    '**/dist',
-    '**/.expo',
-    '.ci/tools',
-    'packages/mobile/{android,ios}',
-  ]),
+  globalIgnores(['**/dist', '**/.expo', 'packages/mobile/{android,ios}']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {
