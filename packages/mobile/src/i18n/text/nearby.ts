@@ -1,5 +1,126 @@
-// Words.
+// The Nearby screen, and the news of a visit.
 
 import { defineText } from '../defineText';
 
-export default defineText({ en: {}, 'zh-Hant': {}, 'zh-Hans': {}, ja: {} });
+export default defineText({
+  en: {
+    intro:
+      'Pass another Pawchime walker, and now and then a street cat friend follows them home for a day.',
+    switch: 'Meet people nearby',
+    privacy:
+      'Only your nickname and a visiting cat’s picture are sent. Anyone in Bluetooth range could read them.',
+    nickname: 'Nickname',
+    nicknameHint: 'Strangers will see it, so leave out your real name.',
+    near: 'Near you now',
+    nobody: 'Nobody yet',
+    nobodyBody:
+      'Pawchime looks while it is open or on a walk, and finds people best when open.',
+    away: 'Out visiting',
+    awayUntil: 'With {{peer}} until {{time}}',
+    callHome: 'Call home',
+    callCatHome: 'Call home: {{cat}}',
+    visitors: 'Staying with you',
+    visitorName: 'Visitor',
+    visitorOf: '{{peer}}’s cat',
+    staysUntil: 'Until {{time}}',
+    mayVisit: 'Cats who may go visiting',
+    noneMayVisit: 'None at the moment',
+    whoMayVisit:
+      'Only street cats you have befriended go, and they always come back. Angels and cats you made stay home.',
+    log: 'Visits',
+    noVisits: 'No visits yet',
+    noVisitsBody: 'About one meeting in twenty leads to one.',
+    sent: '{{cat}} followed {{peer}} home',
+    received: '{{peer}}’s cat came to visit',
+    someCat: 'A cat',
+  },
+  'zh-Hant': {
+    intro:
+      '和其他 Pawchime 使用者擦身而過時，你的街貓朋友偶爾會跟著對方回家，作客一天。',
+    switch: '遇見附近的人',
+    privacy: '只會傳送你的暱稱和作客貓咪的圖像。藍牙範圍內的任何人都可能讀到。',
+    nickname: '暱稱',
+    nicknameHint: '陌生人也看得到，請不要用本名。',
+    near: '現在在附近',
+    nobody: '還沒有人',
+    nobodyBody: '開著 Pawchime 或散步時都會尋找，開著畫面最容易找到。',
+    away: '出門作客中',
+    awayUntil: '在 {{peer}} 家，{{time}} 回來',
+    callHome: '叫回家',
+    callCatHome: '叫回家：{{cat}}',
+    visitors: '來家裡作客',
+    visitorName: '小客人',
+    visitorOf: '{{peer}} 的貓',
+    staysUntil: '待到 {{time}}',
+    mayVisit: '可能出門作客的貓',
+    noneMayVisit: '目前沒有',
+    whoMayVisit:
+      '只有成為朋友的街貓會出門，而且一定會回來。天使貓和你自己做的貓都會留在家。',
+    log: '作客紀錄',
+    noVisits: '還沒有紀錄',
+    noVisitsBody: '大約每遇見二十次，會有一次作客。',
+    sent: '{{cat}}跟著 {{peer}} 回家作客了',
+    received: '{{peer}} 的貓來作客了',
+    someCat: '一隻貓',
+  },
+  'zh-Hans': {
+    intro:
+      '和其他 Pawchime 用户擦肩而过时，你的街猫朋友偶尔会跟着对方回家，串门一天。',
+    switch: '遇见附近的人',
+    privacy: '只会发送你的昵称和串门猫咪的图像。蓝牙范围内的任何人都可能读到。',
+    nickname: '昵称',
+    nicknameHint: '陌生人也能看到，请不要用真名。',
+    near: '现在在附近',
+    nobody: '还没有人',
+    nobodyBody: '打开 Pawchime 或散步时都会寻找，保持打开最容易找到。',
+    away: '出去串门了',
+    awayUntil: '在 {{peer}} 家，{{time}} 回来',
+    callHome: '叫回家',
+    callCatHome: '叫回家：{{cat}}',
+    visitors: '来家里串门',
+    visitorName: '小客人',
+    visitorOf: '{{peer}} 的猫',
+    staysUntil: '待到 {{time}}',
+    mayVisit: '可能出去串门的猫',
+    noneMayVisit: '目前没有',
+    whoMayVisit:
+      '只有成为朋友的街猫会出门，而且一定会回来。天使猫和你自己创建的猫都会留在家。',
+    log: '串门记录',
+    noVisits: '还没有记录',
+    noVisitsBody: '大约每遇见二十次，会有一次串门。',
+    sent: '{{cat}}跟着 {{peer}} 回家串门了',
+    received: '{{peer}} 的猫来串门了',
+    someCat: '一只猫',
+  },
+  ja: {
+    intro:
+      'Pawchimeを使う人とすれちがうと、なかよしの街猫がときどきついていって、1日おじゃまします。',
+    switch: '近くの人とすれちがう',
+    privacy:
+      '送るのはニックネームと、おでかけする猫の絵だけです。Bluetoothの届く範囲ではだれでも読み取れます。',
+    nickname: 'ニックネーム',
+    nicknameHint: '知らない人にも見えるので、本名は避けましょう。',
+    near: 'いま近くにいる人',
+    nobody: 'まだだれもいません',
+    nobodyBody:
+      'アプリを開いている間とさんぽ中にさがします。開いているときがいちばん見つかります。',
+    away: 'おでかけ中',
+    awayUntil: '{{peer}}さんの家に{{time}}まで',
+    callHome: '呼び戻す',
+    callCatHome: '{{cat}}を呼び戻す',
+    visitors: '遊びに来ている猫',
+    visitorName: 'おきゃくさん',
+    visitorOf: '{{peer}}さんの猫',
+    staysUntil: '{{time}}まで',
+    mayVisit: 'おでかけするかもしれない猫',
+    noneMayVisit: 'いまはいません',
+    whoMayVisit:
+      'おでかけするのは、なかよしになった街猫だけ。かならず帰ってきます。天使の猫と自分でつくった猫は家にいます。',
+    log: 'すれちがいの記録',
+    noVisits: 'まだ記録はありません',
+    noVisitsBody: 'おでかけは、すれちがい20回に1回くらいです。',
+    sent: '{{cat}}が{{peer}}さんについていきました',
+    received: '{{peer}}さんの猫が遊びに来ました',
+    someCat: '猫',
+  },
+});

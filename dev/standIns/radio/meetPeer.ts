@@ -1,0 +1,76 @@
+// Brings a pretend person near, with the roll left to chance or forced.
+
+import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
+import {
+  mayVisit,
+  meetingIdOf,
+  rollVisit,
+} from '@pawchime/shared/nearby/visits';
+import { SECOND } from '@pawchime/shared/time/localTime';
+import type { Phone } from '../phone';
+import { settleRadio } from './settle';
+
+export type Roll = 'natural' | 'theirCatVisits' | 'ourCatLeaves';
+
+const UNTIL_NEXT_SCAN_MS = 10 * SECOND;
+const THEIR_CATS = STREET_CATS.map(({ look }) => ({
+  look,
+  origin: 'street' as const,
+  isAngel: false,
+  visitEndsAt: null,
+}));
+
+/**
+ * Returns the peer's nickname. The app has no switch that forces a roll, but a
+ * roll follows from the nickname, so this looks for one that gives the outcome.
+ */
+export async function meetPeer(phone: Phone, roll: Roll): Promise<string> {
+  const { clock, radio, services } = phone;
+  const { cats, dice, nearbyMeetings, settings } = services.store.get();
+  const { nickname, nearbyOn } = settings;
+  const ourCats = Object.values(cats);
+  if (!nearbyOn) throw new Error('Turn on Nearby in Settings first.');
+  if (roll === 'ourCatLeaves' && !ourCats.some(mayVisit))
+    throw new Error('No befriended street cat is at home.');
+
+  const moment = { at: clock.now(), timeZone: clock.timeZone() };
+  for (let number = 1; ; number++) {
+    const peer = `Walker ${number}`;
+    const ours = { ...moment, nickname, peer, isCaller: true };
+    const theirCat = rollVisit(
+      services.platform.system.newSeed(),
+      { ...moment, nickname: peer, peer: nickname, isCaller: false },
+      THEIR_CATS
+    );
+    const isKnown =
+      meetingIdOf(ours) in nearbyMeetings ||
+      radio.peers.near.get().some(each => each.nickname === peer);
+    if (isKnown) continue;
+    if (roll === 'theirCatVisits' && !theirCat) continue;
+    if (roll === 'ourCatLeaves' && !rollVisit(dice.seed, ours, ourCats))
+      continue;
+
+    radio.peers.bringNear(peer, theirCat?.look ?? null);
+    await settleRadio(phone);
+    await phone.wait(UNTIL_NEXT_SCAN_MS);
+    await settleRadio(phone);
+    return peer;
+  }
+}
+
+/** Makes a friend of the next street cat, who moves in. */
+export async function befriendStreetCat({ services }: Phone): Promise<void> {
+  const { streetCats } = services.store.get();
+  const kind = STREET_CATS.find(({ id }) => streetCats[id]?.state !== 'home');
+  if (!kind) throw new Error('Every street cat lives here already.');
+  const { id } = kind;
+  await services.store.update(draft => {
+    draft.streetCats[id] = {
+      id,
+      familiarity: 100,
+      state: 'friend',
+      metCount: 3,
+    };
+  });
+  await services.encounters.inviteBack(id);
+}

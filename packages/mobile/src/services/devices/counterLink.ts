@@ -1,0 +1,74 @@
+// Stays connected to one step counter, and reports what it sends.
+
+import {
+  COUNTER_BATTERY,
+  COUNTER_STEPS,
+  decodeBattery,
+  decodePacket,
+  type CounterPacket,
+} from '@pawchime/shared/counter/packet';
+import { SECOND } from '@pawchime/shared/time/localTime';
+import type { ConnectMode, Link, Stop } from '../../platform/radio/types';
+import type { Core } from '../core/core';
+
+const RETRY_MS = 15 * SECOND;
+
+interface CounterListener {
+  /** Null for a malformed packet. */
+  onPacket(packet: CounterPacket | null): void;
+  /** Null when the counter has no gauge. */
+  onBattery(percent: number | null): void;
+  onLost(): void;
+}
+
+export function followCounter(
+  { platform, clock, run }: Core,
+  id: string,
+  { onPacket, onBattery, onLost }: CounterListener
+) {
+  let hangUp: Stop | undefined;
+  let cancelRetry: Stop | undefined;
+  let openLink: Link | undefined;
+
+  function stop(): void {
+    openLink = undefined;
+    cancelRetry?.();
+    hangUp?.();
+  }
+
+  function retryLater(): void {
+    cancelRetry?.();
+    cancelRetry = clock.after(RETRY_MS, () => connect('now'));
+  }
+
+  function listen(link: Link): void {
+    openLink = link;
+    const follow: Link['watch'] = (attribute, onValue, onFailure) => {
+      link.watch(attribute, onValue, onFailure);
+      run(
+        link.read(attribute).then(
+          bytes => link === openLink && onValue(bytes),
+          // The next notification brings the value, or the link closes.
+          () => {}
+        )
+      );
+    };
+    follow(COUNTER_STEPS, bytes => onPacket(decodePacket(bytes)), retryLater);
+    if (link.services.includes(COUNTER_BATTERY.service))
+      follow(COUNTER_BATTERY, bytes => onBattery(decodeBattery(bytes)));
+    else onBattery(null);
+  }
+
+  function connect(mode: ConnectMode): void {
+    stop();
+    hangUp = platform.radio.connect(id, mode, listen, () => {
+      onLost();
+      // The system does the waiting, because timers stop in a locked pocket.
+      if (openLink || mode === 'now') connect('whenInReach');
+      else retryLater();
+    });
+  }
+
+  connect('now');
+  return { stop, reconnect: () => connect('now') };
+}
