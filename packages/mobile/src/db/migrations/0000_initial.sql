@@ -74,6 +74,12 @@ CREATE TABLE `nearbyEvents` (
 	`at` integer NOT NULL
 );
 
+CREATE TABLE `nearbyMeetings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`at` integer NOT NULL,
+	`leaverId` text
+);
+
 CREATE TABLE `furniture` (
 	`id` text PRIMARY KEY NOT NULL,
 	`catalogId` text NOT NULL,
