@@ -1,5 +1,0 @@
-// DecorateScreen.
-
-export default function DecorateScreen() {
-  return null;
-}

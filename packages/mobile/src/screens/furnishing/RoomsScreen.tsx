@@ -1,5 +1,0 @@
-// RoomsScreen.
-
-export default function RoomsScreen() {
-  return null;
-}

@@ -1,5 +1,0 @@
-// ShopScreen.
-
-export default function ShopScreen() {
-  return null;
-}

@@ -1,5 +1,0 @@
-// TapesScreen.
-
-export default function TapesScreen() {
-  return null;
-}
