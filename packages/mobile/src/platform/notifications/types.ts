@@ -25,6 +25,8 @@ export interface Note {
   title: string;
   body: string;
   actions?: NoteAction[];
+  /** On iOS, arrives without a sound. Android leaves that to the channel. */
+  isQuiet?: boolean;
 }
 
 export interface NoteResponse {

@@ -1,29 +1,82 @@
-// Keeps alarms ringing in a locked pocket.
+// Keeps alarms ringing in a locked pocket, and is honest when they may not.
 
-import { alarmsIn, openWalk } from '../../db/selectors';
-import { createSignal, type Signal } from '../../helpers/signal';
+import { SECOND } from '@pawchime/shared/time/localTime';
+import { createSignal } from '../../helpers/signal';
+import type { Note } from '../../platform/notifications/types';
 import type { Core } from '../core/core';
+import type { OdometerService } from '../walking/odometerService';
+import type { SourceService } from '../walking/sourceService';
+import { startGuesses } from './guesses';
+import { createKeeper } from './keeper';
+import { createLiveStatus } from './liveStatus';
+import { createReadiness } from './readiness';
+import { startWarnings } from './warnings';
 
-export function createPocketService({ store, lifecycle }: Core) {
+/** Time enough to lock the phone. */
+export const TEST_RING_SECONDS = 5;
+
+export function createPocketService(
+  core: Core & { odometer: OdometerService; sources: SourceService }
+) {
+  const { clock, notifications, run, t } = core;
+  const { pocket } = core.platform;
+  // The status comes first, because Android's service starts with it.
+  const liveStatus = createLiveStatus(core);
+  const keeper = createKeeper(core);
+  const readiness = createReadiness(core, keeper);
   const isTracking = createSignal(false);
-  const holds = new Set<{ reason: 'tape' | 'radio' }>();
+  const isTesting = createSignal(false);
 
-  function follow(): void {
-    const state = store.get();
-    isTracking.set(!!openWalk(state) || alarmsIn(state, 'armed').length > 0);
+  function nameChannels(): void {
+    pocket.nameChannels({
+      alarm: t('pocket.alarmChannel'),
+      meeting: t('pocket.meetingChannel'),
+      quarter: t('pocket.quarterChannel'),
+      notice: t('pocket.noticeChannel'),
+      status: t('settings.liveStatus'),
+    });
   }
 
-  store.subscribe(follow);
-  lifecycle.add({ start: follow });
+  async function catchUp(): Promise<void> {
+    await core.permissions.refresh();
+    await core.sources.afterPendingSteps(() => {});
+    liveStatus.updateWhenDue();
+  }
+
+  async function testRing(): Promise<void> {
+    if (isTesting.get()) return;
+    const waitMs = TEST_RING_SECONDS * SECOND;
+    const note: Note = {
+      id: 'test',
+      channel: 'alarm',
+      title: t('pocket.testTitle'),
+      body: t('pocket.testBody'),
+    };
+    const maySuspend = pocket.keepAlive === 'location';
+    if (maySuspend) await pocket.schedule(note, waitMs);
+    else pocket.holdWakeLock('test', 2 * waitMs);
+    isTesting.set(true);
+    clock.after(waitMs, () => {
+      isTesting.set(false);
+      if (!maySuspend) run(notifications.post(note));
+    });
+    await readiness.recheck();
+  }
+
+  nameChannels();
+  core.i18n.on('languageChanged', nameChannels);
+  keeper.standing.subscribe(now => isTracking.set(now === 'tracking'));
+  pocket.onWake(() => run(catchUp()));
+  startWarnings(core, keeper);
+  if (pocket.keepAlive === 'location') startGuesses(core, keeper);
 
   return {
-    /** Whether steps are being followed even with the phone locked. */
-    isTracking: isTracking as Signal<boolean>,
-    /** Keeps the app and its timers running on a locked Android phone. Returns the release. */
-    holdAwake(reason: 'tape' | 'radio'): () => void {
-      const hold = { reason };
-      holds.add(hold);
-      return () => void holds.delete(hold);
-    },
+    keepAlive: pocket.keepAlive,
+    /** Whether an alarm or a walk is being followed even with the phone locked. */
+    isTracking,
+    holdAwake: keeper.holdAwake,
+    readiness,
+    isTesting,
+    testRing,
   };
 }

@@ -1,0 +1,74 @@
+// Leaves iOS a reminder for each armed alarm, timed from the recent pace. A
+// running app keeps moving them ahead, so one arrives only if it was suspended.
+
+import { stepsLeft, type Alarm } from '@pawchime/shared/alarms/alarm';
+import { SECOND } from '@pawchime/shared/time/localTime';
+import { timeToWalk } from '@pawchime/shared/walking/pace';
+import { alarmsIn } from '../../db/selectors';
+import type { Core } from '../core/core';
+import type { OdometerService } from '../walking/odometerService';
+import type { Keeper } from './keeper';
+import { createTimer } from './timer';
+
+const MOVE_EVERY_MS = 30 * SECOND;
+const SOONEST_MS = 2 * MOVE_EVERY_MS;
+
+const noteId = (alarm: Alarm) => `guess:${alarm.id}`;
+
+export function startGuesses(
+  core: Core & { odometer: OdometerService },
+  { standing }: Keeper
+): void {
+  const { store, run, t } = core;
+  const { pocket, system } = core.platform;
+  const nextMove = createTimer(core.clock, move);
+  let isStarted = false;
+  // The app's last run will have left these behind.
+  let scheduledIds = alarmsIn(store.get(), 'armed').map(noteId);
+
+  function schedule(alarm: Alarm): Promise<void> {
+    const { odometer, settings } = store.get();
+    const steps = stepsLeft(alarm, odometer, settings.strideCm);
+    return pocket.schedule(
+      {
+        id: noteId(alarm),
+        channel: 'alarm',
+        title: t('pocket.guessTitle'),
+        body: t('pocket.guessBody', { name: core.format().alarmName(alarm) }),
+      },
+      Math.max(SOONEST_MS, timeToWalk(steps, core.odometer.pace.get()))
+    );
+  }
+
+  function guessFor(alarms: Alarm[]): Promise<unknown> {
+    const ids = alarms.map(noteId);
+    const endedIds = scheduledIds.filter(id => !ids.includes(id));
+    scheduledIds = ids;
+    nextMove.cancel();
+    if (alarms.length > 0) nextMove.runWithin(MOVE_EVERY_MS);
+    return Promise.all([
+      ...endedIds.map(id => pocket.unschedule(id)),
+      ...alarms.map(schedule),
+    ]);
+  }
+
+  function move(): void {
+    if (!isStarted) return;
+    const isResting = standing.get() === 'resting';
+    run(guessFor(isResting ? [] : alarmsIn(store.get(), 'armed')));
+  }
+
+  store.subscribe((state, before) => state.alarms !== before.alarms && move());
+  standing.subscribe(move);
+  system.isOpen.subscribe(move);
+  core.lifecycle.add({
+    start() {
+      isStarted = true;
+      move();
+    },
+    stop() {
+      isStarted = false;
+      return guessFor([]);
+    },
+  });
+}
