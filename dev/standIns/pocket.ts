@@ -3,9 +3,10 @@
 import { createSignal } from '@pawchime/mobile/src/helpers/signal';
 import type { Note } from '@pawchime/mobile/src/platform/notifications/types';
 import type {
+  AndroidPocket,
   Faults,
+  IosPocket,
   LiveStatus,
-  Pocket,
 } from '@pawchime/mobile/src/platform/pocket/types';
 import { OFF_DUTY, type KeepAlive } from '@pawchime/shared/pocket/duty';
 import type { Host } from './host';
@@ -25,7 +26,9 @@ export function createPocketStandIn({ clock, remember, isOpen }: Host) {
   const without = (id: string) =>
     scheduled.get().filter(note => note.id !== id);
 
-  const adapter: Pocket = {
+  // One object plays both systems, so that the bench can switch between them.
+  const adapter: Omit<AndroidPocket, 'keepAlive'> &
+    Omit<IosPocket, 'keepAlive'> & { keepAlive: KeepAlive } = {
     get keepAlive() {
       return keepAlive.get();
     },

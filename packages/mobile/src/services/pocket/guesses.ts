@@ -5,6 +5,7 @@ import { stepsLeft, type Alarm } from '@pawchime/shared/alarms/alarm';
 import { SECOND } from '@pawchime/shared/time/localTime';
 import { timeToWalk } from '@pawchime/shared/walking/pace';
 import { alarmsIn } from '../../db/selectors';
+import type { IosPocket } from '../../platform/pocket/types';
 import type { Core } from '../core/core';
 import type { OdometerService } from '../walking/odometerService';
 import type { Keeper } from './keeper';
@@ -17,10 +18,11 @@ const noteId = (alarm: Alarm) => `guess:${alarm.id}`;
 
 export function startGuesses(
   core: Core & { odometer: OdometerService },
+  pocket: IosPocket,
   { standing }: Keeper
 ): void {
   const { store, run, t } = core;
-  const { pocket, system } = core.platform;
+  const { system } = core.platform;
   const nextMove = createTimer(core.clock, move);
   let isStarted = false;
   // The app's last run will have left these behind.

@@ -92,7 +92,7 @@ export function createKeeper(core: Core) {
       lockedAt === undefined
         ? !isWanted
         : isWanted && Math.abs(clock.now() - lockedAt) < RENEW_LOCK_MS;
-    if (isAsWanted) return;
+    if (isAsWanted || pocket.keepAlive !== 'service') return;
     lockedAt = isWanted ? clock.now() : undefined;
     pocket.holdWakeLock('walk', isWanted ? LOCK_MS : 0);
   }

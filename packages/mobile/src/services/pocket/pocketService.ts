@@ -28,6 +28,7 @@ export function createPocketService(
   const isTesting = createSignal(false);
 
   function nameChannels(): void {
+    if (pocket.keepAlive !== 'service') return;
     pocket.nameChannels({
       alarm: t('pocket.alarmChannel'),
       meeting: t('pocket.meetingChannel'),
@@ -68,7 +69,7 @@ export function createPocketService(
   keeper.standing.subscribe(now => isTracking.set(now === 'tracking'));
   pocket.onWake(() => run(catchUp()));
   startWarnings(core, keeper);
-  if (pocket.keepAlive === 'location') startGuesses(core, keeper);
+  if (pocket.keepAlive === 'location') startGuesses(core, pocket, keeper);
 
   return {
     keepAlive: pocket.keepAlive,

@@ -1,0 +1,81 @@
+// An iPhone's pedometer, which gives totals since a time of our choosing. Each
+// run starts where counting stopped and ends at midnight, so that steps taken
+// while the app was suspended go to their own day.
+
+import { DAY, nextMidnight } from '@pawchime/shared/time/localTime';
+import type { StepReading } from '@pawchime/shared/walking/gauge';
+import pLimit from 'p-limit';
+import type { IosPocketModule, IosSteps } from '../../../modules/pocket/types';
+import type { Clock } from '../system/types';
+import type { StepSource } from './types';
+
+const HISTORY_MS = 7 * DAY;
+
+const runFrom = (from: number) => ({ from, count: 0, at: from });
+
+export function createIosSteps(
+  native: IosPocketModule,
+  clock: Clock
+): StepSource {
+  const inTurn = pLimit(1);
+  let listener: ((reading: StepReading) => void) | undefined;
+  let run = runFrom(0);
+
+  const dayEnd = () => nextMidnight(run.from + 1, clock.timeZone()) - 1;
+
+  function take({ from, ...steps }: IosSteps): void {
+    // History trails the live count, and would look like a reset.
+    if (from !== run.from || steps.count <= run.count) return;
+    run = { from, count: steps.count, at: steps.at };
+    listener?.({ ...steps, run: String(from) });
+  }
+
+  /** A failure loses nothing, as totals are cumulative, and must not block arming. */
+  async function takeHistory(until: number): Promise<boolean> {
+    const steps = await native.querySteps(run.from, until).catch(() => null);
+    if (steps) take({ ...steps, at: until });
+    return steps !== null;
+  }
+
+  /** Resolves to whether a new run began. */
+  async function closePastDays(): Promise<boolean> {
+    const { from } = run;
+    for (let end = dayEnd(); end < clock.now(); end = dayEnd()) {
+      if (!(await takeHistory(end))) break;
+      // A change of time zone can put midnight before steps already counted.
+      run = runFrom(Math.max(end, run.at));
+    }
+    return run.from !== from;
+  }
+
+  async function catchUp(live?: IosSteps): Promise<void> {
+    if (!listener) return;
+    const isNewDay = await closePastDays();
+    if (isNewDay) await native.startSteps(run.from);
+    if (live && !isNewDay) take(live);
+    else await takeHistory(clock.now());
+  }
+
+  native.addListener('onSteps', steps => void inTurn(catchUp, steps));
+
+  return {
+    start: (onReading, { countedUntil }) =>
+      inTurn(async () => {
+        const now = clock.now();
+        const from = Math.min(countedUntil ?? now, now);
+        listener = onReading;
+        run = runFrom(Math.max(from, now - HISTORY_MS));
+        // The app takes a source's very first reading only as a reference.
+        if (countedUntil === null)
+          onReading({ count: 0, meters: 0, at: now, run: String(now) });
+        await native.startSteps(run.from);
+        await catchUp();
+      }),
+    stop: () =>
+      inTurn(() => {
+        listener = undefined;
+        return native.stopSteps();
+      }),
+    flush: () => inTurn(() => catchUp()),
+  };
+}
