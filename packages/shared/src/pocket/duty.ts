@@ -63,13 +63,16 @@ function wanted(reasons: Partial<Record<RunReason, boolean>>): RunReason[] {
   return (Object.keys(reasons) as RunReason[]).filter(each => reasons[each]);
 }
 
-function needsOf({ alarms, hasWalk, granted, sinceMovedMs }: Situation) {
+function needsOf(situation: Situation) {
+  const { alarms, hasWalk, granted } = situation;
+  const hasSource = granted.motion || situation.counterLeads;
   return {
-    isFollowing: hasWalk || alarms.length > 0,
+    isFollowing: hasSource && (hasWalk || alarms.length > 0),
     measuresDistance:
+      hasSource &&
       granted.location &&
       (hasWalk || alarms.some(alarm => alarm.type === 'distance')),
-    untilStillMs: STILL_AFTER_MS - sinceMovedMs,
+    untilStillMs: STILL_AFTER_MS - situation.sinceMovedMs,
   };
 }
 
@@ -79,6 +82,7 @@ function planService(situation: Situation): DutyPlan {
   const usesGps = measuresDistance && untilStillMs > 0;
   const isPrompt = hasWalk || usesGps || alarms.some(alarm => alarm.punctual);
   const holdsWakeLock =
+    isFollowing &&
     untilStillMs > 0 &&
     (isPrompt || alarms.some(alarm => alarm.stepsLeft <= NEARLY_THERE_STEPS));
   return {
