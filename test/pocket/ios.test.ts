@@ -161,12 +161,13 @@ describe('the Live Activity', () => {
   test('follows an alarm in the pocket, and ends with it', async () => {
     const phone = await startIphone();
     expect(phone.device.activity).toBeNull();
-    await phone.arm(120);
+    await phone.arm(100);
     await phone.setOpen(false);
-    await phone.walk(60);
+    await phone.walk(50);
+    await phone.wait(5 * SECOND);
     expect(phone.device.activity).toMatchObject({
       props: {
-        chip: '60',
+        chip: '50',
         progress: 0.5,
         staleNote: expect.stringMatching(/^As of 10:00/),
       },
