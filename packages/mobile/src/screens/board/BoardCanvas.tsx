@@ -11,6 +11,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useTheme } from '../../context/ThemeContext';
 import { pixelScale } from '../../helpers/pixelScale';
+import { SPACE } from '../../theme/theme';
 import type { Board } from './board';
 import BoardCells from './BoardCells';
 
@@ -56,5 +57,11 @@ export default memo(function BoardCanvas({ board }: { board: Board }) {
 });
 
 const styles = StyleSheet.create({
-  space: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  space: {
+    flex: 1,
+    // A stroke that starts at the very edge is Android's back gesture.
+    marginHorizontal: SPACE.l,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

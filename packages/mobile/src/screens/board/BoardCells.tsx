@@ -46,8 +46,8 @@ export default function BoardCells({ board, size }: Props) {
             key={lines}
             d={lines}
             fill="none"
-            stroke={colors.text}
-            strokeOpacity={0.16}
+            stroke={colors.scrim}
+            strokeOpacity={0.4}
             strokeWidth={point / 2}
           />
         ))}

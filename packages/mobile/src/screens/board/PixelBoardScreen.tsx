@@ -24,7 +24,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSignal } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
 import { RADIUS, SPACE } from '../../theme/theme';
-import FloorStage from '../cats/FloorStage';
+import CatStage from '../cats/CatStage';
 import type { Drawn } from '../cats/routes';
 import { createBoard } from './board';
 import BoardCanvas from './BoardCanvas';
@@ -42,7 +42,7 @@ export default function PixelBoardScreen({
   navigation,
   route,
 }: ScreenProps<'PixelBoard'>) {
-  const { cat, roomId } = route.params;
+  const { cat } = route.params;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { notices, platform } = useServices();
@@ -137,14 +137,14 @@ export default function PixelBoardScreen({
         </Screen>
       ) : (
         <Screen
-          title={t('board.title')}
+          title={t('cats.draw')}
           scrolls={false}
           headerEnd={undoAndRedo}
           footer={previewAndUse}
         >
           <View style={styles.desk}>
             {isRoomy && (
-              <FloorStage roomId={roomId} scale={LIFE_SIZE}>
+              <CatStage scale={LIFE_SIZE}>
                 {alive !== EMPTY_DRAWING &&
                   SHOWN_ALIVE.map(animation => (
                     <CatSprite
@@ -154,7 +154,7 @@ export default function PixelBoardScreen({
                       scale={LIFE_SIZE}
                     />
                   ))}
-              </FloorStage>
+              </CatStage>
             )}
             <BoardCanvas board={board} />
             {isRoomy && (

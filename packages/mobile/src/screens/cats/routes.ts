@@ -16,7 +16,7 @@ export type CatRoutes = {
   CatStudio: undefined;
   CatEditor: { catId?: string; drawn?: Drawn; tab?: 'personality' } | undefined;
   CatProfile: { catId: string };
-  PixelBoard: { cat: CatAppearance; roomId: string };
+  PixelBoard: { cat: CatAppearance };
 };
 
 export const CAT_SCREENS = {

@@ -10,7 +10,6 @@ import Screen from '../../../components/Screen';
 import { useServices } from '../../../context/ServicesContext';
 import { ownCats } from '../../../db/selectors';
 import { useAction } from '../../../hooks/useAction';
-import { useStore } from '../../../hooks/useStore';
 import type { ScreenProps } from '../../../navigation/types';
 import { catFormSchema, fieldsOf, type CatFields } from './catForm';
 import CatPreview from './CatPreview';
@@ -23,9 +22,6 @@ export default function CatEditorScreen({
   const { catId, drawn, tab: firstTab = 'basics' } = route.params ?? {};
   const { t } = useTranslation();
   const { cats, notices, store } = useServices();
-  const roomId = useStore(
-    state => state.cats[catId ?? '']?.roomId ?? state.settings.currentRoomId
-  );
   const [tab, setTab] = useState<EditorTab>(firstTab);
   const [exit, setExit] = useState<'back' | 'toRoom'>();
 
@@ -70,7 +66,7 @@ export default function CatEditorScreen({
       footer={<Button label={t('common.save')} onPress={handleSave} />}
     >
       <FormProvider {...form}>
-        <CatPreview roomId={roomId} />
+        <CatPreview />
         <EditorPanels tab={tab} onTab={setTab} />
       </FormProvider>
       <LeaveGuard

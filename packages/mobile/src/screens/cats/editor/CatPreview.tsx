@@ -1,4 +1,4 @@
-// The cat in the form, alive on its room's floor, and the way to the Pixel Board.
+// The cat in the form, alive and moving, and the way to the Pixel Board.
 
 import { BREEDS } from '@pawchime/shared/cats/breeds';
 import { PATTERNS } from '@pawchime/shared/cats/patterns';
@@ -11,7 +11,7 @@ import Chip from '../../../components/Chip';
 import IconButton from '../../../components/IconButton';
 import { useStore } from '../../../hooks/useStore';
 import { SPACE } from '../../../theme/theme';
-import FloorStage from '../FloorStage';
+import CatStage from '../CatStage';
 import { useAppearance } from './catForm';
 
 /** Between them, these show both flanks, the belly and every paw. */
@@ -32,7 +32,7 @@ function watchKeyboard(onChange: () => void) {
   return () => listeners.forEach(listener => listener.remove());
 }
 
-export default function CatPreview({ roomId }: { roomId: string }) {
+export default function CatPreview() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useStore(state => state.settings.language);
@@ -49,11 +49,11 @@ export default function CatPreview({ roomId }: { roomId: string }) {
   return (
     // With the keyboard up there is room for the field or the cat, not both.
     <View style={isTyping && styles.hidden}>
-      <FloorStage roomId={roomId} scale={scale}>
+      <CatStage scale={scale}>
         <View accessible role="img" aria-label={t('cats.preview', { look })}>
           <CatSprite cat={cat} scale={scale} {...POSES[turns % POSES.length]} />
         </View>
-      </FloorStage>
+      </CatStage>
       <View style={[styles.corner, styles.left]}>
         <IconButton
           icon="reload"
@@ -63,7 +63,7 @@ export default function CatPreview({ roomId }: { roomId: string }) {
       </View>
       <Chip
         label={t('cats.draw')}
-        onPress={() => navigation.navigate('PixelBoard', { cat, roomId })}
+        onPress={() => navigation.navigate('PixelBoard', { cat })}
         style={[styles.corner, styles.right]}
       />
     </View>

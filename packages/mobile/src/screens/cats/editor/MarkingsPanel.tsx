@@ -27,6 +27,7 @@ export default function MarkingsPanel() {
   const parts = PATCHES.map((patch): Part => ({
     name: t(`cats.${patch}`),
     color: markings[patch],
+    isPaired: patch.endsWith('Paw'),
     paint: color => setMarkings({ ...markings, [patch]: color }),
     clear: () => setMarkings({ ...markings, [patch]: null }),
   }));

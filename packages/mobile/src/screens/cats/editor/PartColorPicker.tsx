@@ -20,6 +20,8 @@ export interface Part {
   paint(color: string): void;
   /** For a part that may have no colour of its own. */
   clear?(): void;
+  /** Shares its line with its other side, and no other part. */
+  isPaired?: boolean;
 }
 
 interface Props {
@@ -48,6 +50,7 @@ export default function PartColorPicker({ title, parts, swatches }: Props) {
             onPress={() => setChosenIndex(index)}
             style={[
               styles.part,
+              part.isPaired && styles.paired,
               part === chosen
                 ? {
                     backgroundColor: colors.progressTrack,
@@ -70,23 +73,36 @@ export default function PartColorPicker({ title, parts, swatches }: Props) {
         ))}
       </View>
       <Card role="radiogroup" aria-label={chosen.name} style={styles.swatches}>
-        {chosen.clear && (
-          <ColorSwatch
-            color={null}
-            label={t('cats.noPatch')}
-            isChosen={chosen.color === null}
-            onPress={chosen.clear}
-          />
-        )}
         {swatches.map(({ hex, names }) => (
-          <ColorSwatch
-            key={hex}
-            color={hex}
-            label={names[language]}
-            isChosen={hex === chosen.color}
-            onPress={() => chosen.paint(hex)}
-          />
+          <View key={hex} style={styles.sixth}>
+            <ColorSwatch
+              color={hex}
+              label={names[language]}
+              isChosen={hex === chosen.color}
+              onPress={() => chosen.paint(hex)}
+            />
+          </View>
         ))}
+        {chosen.clear && (
+          <>
+            <View style={styles.sixth}>
+              <ColorSwatch
+                color={null}
+                label={t('cats.noPatch')}
+                isChosen={chosen.color === null}
+                onPress={chosen.clear}
+              />
+            </View>
+            <AppText
+              aria-hidden
+              variant="small"
+              color="muted"
+              style={styles.caption}
+            >
+              {t('cats.noPatch')}
+            </AppText>
+          </>
+        )}
       </Card>
     </Section>
   );
@@ -96,6 +112,7 @@ const styles = StyleSheet.create({
   parts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   part: {
     flexGrow: 1,
+    minWidth: '30%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
@@ -105,14 +122,16 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.m,
   },
+  paired: { minWidth: '48%' },
   dot: { width: 14, height: 14, borderWidth: 1, borderRadius: SPACE.xs },
   unpainted: { borderStyle: 'dashed' },
   name: { flexShrink: 1 },
   swatches: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
     gap: 0,
     padding: SPACE.s,
   },
+  caption: { alignSelf: 'center' },
+  sixth: { width: '16.6%', alignItems: 'center' },
 });
