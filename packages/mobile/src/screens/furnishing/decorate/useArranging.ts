@@ -29,12 +29,11 @@ export function useArranging(firstItemId: string | undefined) {
   });
   const [dragged, setDragged] = useState<PlacedItem>();
   const selected = dragged ?? items.find(item => item.id === selection.itemId);
-  const select = (itemId?: string) => setSelection({ itemId });
   const endDrag = () => setDragged(undefined);
 
   async function place(itemId: string, cell?: Cell): Promise<void> {
     await rooms.place(itemId, cell);
-    select(itemId);
+    setSelection({ itemId });
     sound.playEffect('thud');
   }
 
@@ -51,7 +50,8 @@ export function useArranging(firstItemId: string | undefined) {
     refusal: dragged
       ? whyNotThere(items, dragged, language)
       : selected && selection.refusal,
-    select,
+    select: (itemId?: string) =>
+      setSelection(before => (before.itemId === itemId ? before : { itemId })),
     /** Renders again only when the item reaches another cell. */
     drag: (item: PlacedItem) =>
       setDragged(before => (shallowEqual(before, item) ? before : item)),
