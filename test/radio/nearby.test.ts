@@ -134,9 +134,11 @@ test.each([
   [
     'is made an angel',
     (phone, id) =>
-      phone.services.store.update(
-        draft => void (draft.cats[id].isAngel = true)
-      ),
+      phone.services.cats.edit(id, {
+        ...stateOf(phone).cats[id],
+        png: null,
+        isAngel: true,
+      }),
   ],
 ])('a cat that %s is back at once, and stays', async (_name, bringBack) => {
   const phone = await startNearbyPhone();

@@ -3,9 +3,9 @@
 
 import { decodeMessage, encodeMessage, type Message } from './messages';
 
-export const MAX_MESSAGE_BYTES = 2048;
 export const MAX_CHUNKS = 128;
 
+const MAX_MESSAGE_BYTES = 2048;
 /** Fits one packet on the oldest iPhones. */
 const MAX_CHUNK_BYTES = 181;
 const LAST = 0x80;

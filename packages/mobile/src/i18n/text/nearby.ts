@@ -55,7 +55,7 @@ export default defineText({
     mayVisit: '可能出門作客的貓',
     noneMayVisit: '目前沒有',
     whoMayVisit:
-      '只有成為朋友的街貓會出門，而且一定會回來。天使貓和你自己做的貓都會留在家。',
+      '只有成為朋友的街貓會出門，而且一定會回來。小天使和你自己做的貓都會留在家。',
     log: '作客紀錄',
     noVisits: '還沒有紀錄',
     noVisitsBody: '大約每遇見二十次，會有一次作客。',
@@ -84,7 +84,7 @@ export default defineText({
     mayVisit: '可能出去串门的猫',
     noneMayVisit: '目前没有',
     whoMayVisit:
-      '只有成为朋友的街猫会出门，而且一定会回来。天使猫和你自己创建的猫都会留在家。',
+      '只有成为朋友的街猫会出门，而且一定会回来。小天使和你自己创建的猫都会留在家。',
     log: '串门记录',
     noVisits: '还没有记录',
     noVisitsBody: '大约每遇见二十次，会有一次串门。',

@@ -23,8 +23,8 @@ export function createNearbyService(core: Core) {
 
   function awaitHomecoming(): void {
     cancelHomecoming?.();
-    const ends = Object.values(store.get().cats).flatMap(cat =>
-      cat.visitEndsAt === null ? [] : [cat.isAngel ? 0 : cat.visitEndsAt]
+    const ends = Object.values(store.get().cats).flatMap(
+      cat => cat.visitEndsAt ?? []
     );
     const wait = Math.min(...ends) - clock.now();
     if (wait <= 0) run(endVisits());

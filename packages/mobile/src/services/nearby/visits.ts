@@ -48,12 +48,14 @@ export function noteMeeting(draft: State, meeting: PeerMeeting): void {
   };
 }
 
-/** It is away already if the link broke before the peer confirmed. */
+/** After a broken link it may have left already, or even have come home since. */
 export function leaverOf(state: State, meeting: PeerMeeting): Cat | undefined {
   const cat =
     state.cats[state.nearbyMeetings[meetingIdOf(meeting)]?.leaverId ?? ''];
-  if (!cat || cat.isAngel) return undefined;
-  return mayVisit(cat) || cat.visitPeer === meeting.peer ? cat : undefined;
+  if (!cat) return undefined;
+  const hasLeft = eventIdOf(meeting, 'sent') in state.nearbyEvents;
+  const isGoing = hasLeft ? cat.visitPeer === meeting.peer : mayVisit(cat);
+  return isGoing ? cat : undefined;
 }
 
 /** The visitor that this peer has sent before, if it is the same cat. */
@@ -100,15 +102,8 @@ export function beginVisit(
 }
 
 export function endVisit(draft: State, cat: Cat): void {
-  if (cat.origin === 'visitor') {
-    delete draft.cats[cat.id];
-    return;
-  }
-  cat.visitPeer = null;
-  cat.visitEndsAt = null;
-  for (const noted of Object.values(draft.nearbyMeetings)) {
-    if (noted.leaverId === cat.id) noted.leaverId = null;
-  }
+  if (cat.origin === 'visitor') delete draft.cats[cat.id];
+  else cat.visitPeer = cat.visitEndsAt = null;
 }
 
 export function settleHandover(
@@ -128,7 +123,7 @@ export function settleHandover(
 export function endDueVisits(draft: State, now: number): void {
   for (const cat of Object.values(draft.cats)) {
     if (cat.visitEndsAt === null) continue;
-    if (cat.visitEndsAt <= now || cat.isAngel) endVisit(draft, cat);
+    if (cat.visitEndsAt <= now) endVisit(draft, cat);
     // A clock that was set back must not keep a cat away for longer.
     else cat.visitEndsAt = Math.min(cat.visitEndsAt, now + VISIT_MS);
   }
