@@ -1,4 +1,4 @@
-// How many of the widget's taps have been applied.
+// How many taps of each of the widget's tallies have been applied.
 
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { whole } from '../columns';
