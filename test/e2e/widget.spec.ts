@@ -44,10 +44,10 @@ test('check 11: tapping the widget cat plays the pet animation and raises its mo
     .poll(async () => (await frames.jsonValue()).at(-1))
     .toBe(sitting);
   expect(new Set(await frames.jsonValue()).size).toBe(5);
-  expect(await moods(app)).toEqual({ ...before, Sumi: before.Sumi + 5 });
+  await expect(page.getByText(`Sumi's mood: ${before.Sumi + 5}`)).toBeVisible();
 
   await app.reload();
-  await expect(page.getByText(`Sumi's mood: ${before.Sumi + 5}`)).toBeVisible();
+  expect(await moods(app)).toEqual({ ...before, Sumi: before.Sumi + 5 });
 });
 
 test('with no cat, the widget invites the user to make one', async ({

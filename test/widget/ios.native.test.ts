@@ -29,8 +29,7 @@ const show = cat =>
   ]);
 const nodesOf = (type, scheme?) =>
   home.nodes(scheme).filter(node => node.type === type);
-const pictures = (scheme?) =>
-  nodesOf('ImageView', scheme).map(node => node.props.uiImage);
+const picture = (scheme?) => nodesOf('ImageView', scheme)[0].props.uiImage;
 const modifier = (node, type) =>
   node.props.modifiers.find(each => each.$type === type);
 
@@ -55,25 +54,25 @@ test('shows files from the caches at their own size, by day and night', async ()
   expect(modifier(nodesOf('Button')[0], 'accessibilityLabel').label).toBe(
     'Pet'
   );
-  expect(pictures('dark')[0]).not.toBe(pictures('light')[0]);
-  for (const node of nodesOf('ImageView')) {
-    expect(node.props.uiImage).toMatch('file:///group/Library/Caches/');
-    const pngWidth = Buffer.from(
-      files.disk.contents.get(node.props.uiImage)
-    ).readUInt32BE(16);
-    expect(pngWidth).toBe(modifier(node, 'frame').width * PIXEL_RATIO);
-  }
+  expect(picture('dark')).not.toBe(picture('light'));
+  expect(picture()).toMatch('file:///group/Library/Caches/');
+  const fileWidth = Buffer.from(
+    files.disk.contents.get(picture())
+  ).readUInt32LE(18);
+  expect(fileWidth).toBe(
+    modifier(nodesOf('ImageView')[0], 'frame').width * PIXEL_RATIO
+  );
 });
 
 test('each tap changes the pose, and a later drawing has the cat sit again', async () => {
   await show(MIKAN);
-  const sitting = pictures()[1];
+  const sitting = picture();
   home.tap();
-  const petted = pictures()[1];
+  const petted = picture();
   home.tap();
-  expect(new Set([sitting, petted, pictures()[1]]).size).toBe(3);
+  expect(new Set([sitting, petted, picture()]).size).toBe(3);
   jest.advanceTimersByTime(60_000);
-  expect(pictures()[1]).toBe(sitting);
+  expect(picture()).toBe(sitting);
 });
 
 test('taps stay with their cat, even one made while the next is being drawn', async () => {
@@ -87,30 +86,30 @@ test('taps stay with their cat, even one made while the next is being drawn', as
     { catId: 'Mikan', count: 2 },
     { catId: 'Sumi', count: 1 },
   ]);
-  expect(files.disk.contents.size).toBe(3);
+  expect(files.disk.contents.size).toBe(2);
 });
 
-test('a launch encodes and publishes nothing, unless the caches were purged', async () => {
+test('a launch writes and publishes nothing, unless the caches were purged', async () => {
   await show(MIKAN);
   const work = () => [files.disk.writes, home.updateSnapshot.mock.calls.length];
   launch();
   await show(MIKAN);
-  expect(work()).toEqual([5, 1]);
+  expect(work()).toEqual([6, 1]);
   files.disk.contents.clear();
   launch();
   await show(MIKAN);
-  expect(work()).toEqual([10, 2]);
+  expect(work()).toEqual([12, 2]);
 });
 
 test('a full disk leaves the last cat showing, and no empty picture later', async () => {
   await show(MIKAN);
-  const before = pictures();
+  const before = picture();
   files.disk.isFull = true;
   await expect(show(SUMI)).rejects.toThrow('No space');
-  expect(pictures()).toEqual(before);
+  expect(picture()).toEqual(before);
   files.disk.isFull = false;
   await show(SUMI);
-  expect(files.disk.contents.get(pictures()[1]).length).toBeGreaterThan(0);
+  expect(files.disk.contents.get(picture()).length).toBeGreaterThan(0);
 });
 
 test('clearing leaves no tally and no file', async () => {

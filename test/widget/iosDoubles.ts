@@ -22,6 +22,7 @@ jest.isolateModules(() => {
   for (const name of ['react-native-worklets', 'react-native-reanimated'])
     jest.doMock(name, () => ({}));
   require(join(RUNTIME, 'index'));
+  for (const name of Object.keys(STUBS)) jest.dontMock(name);
 });
 
 /** UserDefaults raises an exception on anything that a property list cannot hold. */

@@ -1,4 +1,4 @@
-// The cat on the widget, sitting or being petted, and the whole picture.
+// The widget's picture: a cat on the window seat, sitting or being petted.
 
 import { catClip } from '../cats/catClip';
 import { CAT_SIZE, type CatAppearance } from '../cats/look';
@@ -18,10 +18,9 @@ export const PET_POSE_MS = 350;
 
 export type WidgetPose = 'sitting' | (typeof PET_POSES)[number];
 
-/** The part of the window seat that the cat and its hearts can cover. */
-export const FIGURE_BOUNDS = { x: -23, y: -23, width: 46, height: 32 };
-
-const CAT_X = -CAT_SIZE / 2;
+/** Where a cat sits on the cushion. */
+const SEAT = { x: -16, y: -23, width: CAT_SIZE, height: CAT_SIZE };
+const HEARTS_X = 5;
 
 const QUESTION_MARK = `
   .qqqq.
@@ -34,44 +33,37 @@ const QUESTION_MARK = `
   ..qq..
   ..qq..`;
 
-function paintMissingCat(paint: Painter): void {
+function missingCat(): PixelImage {
+  const paint = new Painter({ ...SEAT, width: CAT_SIZE + 1 });
   const anyCat = { ...DEFAULT_LOOK, drawing: null, isAngel: false };
   const [frame] = catClip(anyCat, 'sit').frames;
-  if (!frame) return;
   const blank = colorOf(cream[4]);
-  paint.stamp(
-    recolored(frame, () => blank),
-    CAT_X,
-    paint.top
-  );
+  if (frame)
+    paint.stamp(
+      recolored(frame, () => blank),
+      SEAT.x,
+      SEAT.y
+    );
   outline(paint.image, cream[0]);
   paint.grid(-5, -10, QUESTION_MARK, { q: amber[1] });
-}
-
-/** With no cat, a blank one that is waiting to be made. */
-export function widgetFigure(
-  cat: CatAppearance | null,
-  pose: WidgetPose
-): PixelImage {
-  const paint = new Painter(FIGURE_BOUNDS);
-  const place = (image: PixelImage | undefined, x: number) =>
-    image && paint.stamp(image, x, paint.top);
-
-  if (!cat) paintMissingCat(paint);
-  else if (pose === 'sitting') place(catClip(cat, 'sit').frames[0], CAT_X);
-  else {
-    place(catClip(cat, 'petted').frames[pose], CAT_X);
-    place(EFFECTS.hearts.frames[pose + 2], 5);
-  }
   return paint.image;
 }
 
+/** With no cat, a blank one that is waiting to be made. */
 export function widgetPicture(
   cat: CatAppearance | null,
   pose: WidgetPose,
   setting: Setting
 ): PixelImage {
   const paint = windowSeat(setting, !cat);
-  paint.stamp(widgetFigure(cat, pose), FIGURE_BOUNDS.x, FIGURE_BOUNDS.y);
+  const place = (image: PixelImage | undefined, x = SEAT.x) =>
+    image && paint.stamp(image, x, SEAT.y);
+
+  if (!cat) place(missingCat());
+  else if (pose === 'sitting') place(catClip(cat, 'sit').frames[0]);
+  else {
+    place(catClip(cat, 'petted').frames[pose]);
+    place(EFFECTS.hearts.frames[pose + 2], HEARTS_X);
+  }
   return paint.image;
 }

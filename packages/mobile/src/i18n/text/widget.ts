@@ -7,8 +7,7 @@ export default defineText({
     pet: 'Pet your cat',
     makeCat: 'Make a cat',
     preview: 'The widget, showing {{name}}',
-    tapToPet:
-      'Tap {{name}} on your home screen to give a little pat, even with the app closed.',
+    tapToPet: 'Tap the widget to pet {{name}}, even with the app closed.',
     howToAdd:
       'To add the widget, touch and hold your home screen, open the list of widgets and choose Pawchime.',
     choose: 'Who sits in the window?',

@@ -26,12 +26,15 @@ export interface Place {
   drop: number;
 }
 
+type PictureFiles = Record<'day' | 'night', string>;
+
 /** Stored as a property list, which cannot hold null. Empty until the app has published. */
 export interface IosWidgetProps {
   scene?: {
     label: string;
-    backdrop: Place & { day: string; night: string };
-    figure: Place & { sitting: string; petted: string[] };
+    place: Place;
+    sitting: PictureFiles;
+    petted: PictureFiles[];
     invitation?: Place & { url: string; ink: string };
     /** Seen if the system has purged the pictures. */
     wall: string;
@@ -55,29 +58,22 @@ export function iosLayout(
     frame({ width: place.width, height: place.height }),
     offset({ y: place.drop }),
   ];
-  const picture = (file: string | undefined, place: Place) => (
+  const picture = (files: PictureFiles | undefined) => (
     <Image
-      uiImage={file}
+      uiImage={environment.colorScheme === 'dark' ? files?.night : files?.day}
       modifiers={[
         resizable(),
         // A tinted home screen would otherwise fill the picture with white.
         widgetAccentedRenderingMode('fullColor'),
         accessibilityHidden(true),
-      ].concat(at(place))}
+      ].concat(at(scene.place))}
     />
   );
-  const isNight = environment.colorScheme === 'dark';
-  const backdrop = picture(
-    isNight ? scene.backdrop.night : scene.backdrop.day,
-    scene.backdrop
-  );
-  const figure = scene.figure;
 
   if (scene.invitation) {
     return (
       <ZStack modifiers={[ground, widgetURL(scene.invitation.url)]}>
-        {backdrop}
-        {picture(figure.sitting, figure)}
+        {picture(scene.sitting)}
         {/* A widget applies a text's modifiers twice, so a stack places it. */}
         <ZStack modifiers={at(scene.invitation)}>
           <Text
@@ -99,8 +95,8 @@ export function iosLayout(
   const isPetted = Math.abs(Date.now() - (props.pettedAt ?? 0)) < PETTED_FOR_MS;
   const pose =
     tally && isPetted
-      ? figure.petted[tally.count % figure.petted.length]
-      : figure.sitting;
+      ? scene.petted[tally.count % scene.petted.length]
+      : scene.sitting;
 
   /** What it returns is merged into the stored props. */
   const handlePress = (): IosWidgetProps => {
@@ -115,10 +111,7 @@ export function iosLayout(
         onPress={handlePress}
         modifiers={[buttonStyle('plain'), accessibilityLabel(scene.label)]}
       >
-        <ZStack>
-          {backdrop}
-          {picture(pose, figure)}
-        </ZStack>
+        {picture(pose)}
       </Button>
     </ZStack>
   );

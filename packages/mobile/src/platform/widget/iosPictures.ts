@@ -1,10 +1,9 @@
-// The PNG files that the iOS widget shows. Each is named after its pixels, so
-// a picture is encoded only when it is new.
+// The files that the iOS widget shows. Each is named after its pixels, so a
+// picture is written only when it is new.
 
 import type { PixelImage } from '@pawchime/shared/pixels/image';
-import { encodePng } from '@pawchime/shared/pixels/png';
+import { encodeBmp } from '@pawchime/shared/widget/bmp';
 import type * as FileSystem from 'expo-file-system';
-import { pause } from './pause';
 
 /** Whole points are whole device pixels on every iPhone. */
 export const POINTS_PER_PIXEL = 3;
@@ -33,16 +32,15 @@ export function createIosPictures(
     );
 
   return {
-    /** Resolves to the file's URL, and whether the file had to be written. */
-    async save(image: PixelImage): Promise<{ uri: string; isNew: boolean }> {
-      const file = new File(openFolder(), `${fingerprint(image)}-${scale}.png`);
-      // A write that failed leaves an empty file.
-      const isNew = !file.exists || file.size === 0;
+    /** Returns the file's URL, and whether the file had to be written. */
+    save(image: PixelImage): { uri: string; isNew: boolean } {
+      const file = new File(openFolder(), `${fingerprint(image)}.bmp`);
+      const bytes = encodeBmp(image, scale);
+      // A write that failed leaves a short file.
+      const isNew = !file.exists || file.size !== bytes.length;
       if (isNew) {
-        // Touches are handled between one picture and the next.
-        await pause(0);
         file.create({ intermediates: true, overwrite: true });
-        file.write(encodePng(image, scale));
+        file.write(bytes);
       }
       return { uri: file.uri, isNew };
     },

@@ -2,8 +2,11 @@
 // props of its one timeline entry, and the app reads them when it next runs.
 
 import type { PixelImage } from '@pawchime/shared/pixels/image';
-import { FIGURE_BOUNDS, widgetFigure } from '@pawchime/shared/widget/picture';
-import { CAPTION, windowSeat } from '@pawchime/shared/widget/windowSeat';
+import {
+  widgetPicture,
+  type WidgetPose,
+} from '@pawchime/shared/widget/picture';
+import { CAPTION } from '@pawchime/shared/widget/windowSeat';
 import type * as Library from 'expo-widgets';
 import { deepEqual } from 'fast-equals';
 import {
@@ -22,13 +25,13 @@ import {
 } from './types';
 
 /** Covers the largest iPhone's small widget. Smaller ones show its middle. */
-const BACKDROP = { y: -29, width: 58, height: 58 };
+const PICTURE = { y: -29, width: 58, height: 58 };
 /** The cat leans one way and then the other, so that every tap shows. */
 const PETTED_POSES = [1, 3] as const;
 /** Lets the launch, or the screen that made the change, draw first. */
 const DRAW_AFTER_MS = 500;
 
-function placeOf({ y, width, height }: typeof BACKDROP): Place {
+function placeOf({ y, width, height }: typeof PICTURE): Place {
   return {
     width: width * POINTS_PER_PIXEL,
     height: height * POINTS_PER_PIXEL,
@@ -38,16 +41,20 @@ function placeOf({ y, width, height }: typeof BACKDROP): Place {
 
 async function sceneOf(
   { cat, label }: WidgetView,
-  fileOf: (image: PixelImage) => Promise<string>
+  fileOf: (image: PixelImage) => string
 ): Promise<IosWidgetProps['scene']> {
-  const backdrop = (isNight: boolean) =>
-    windowSeat({ ...BACKDROP, isNight }, !cat).image;
-  const day = await fileOf(backdrop(false));
-  const night = await fileOf(backdrop(true));
-  const sitting = await fileOf(widgetFigure(cat, 'sitting'));
-  const petted: string[] = [];
+  async function pictureOf(pose: WidgetPose) {
+    // Touches are handled between one pose and the next.
+    await pause(0);
+    const save = (isNight: boolean) =>
+      fileOf(widgetPicture(cat, pose, { ...PICTURE, isNight }));
+    return { day: save(false), night: save(true) };
+  }
+
+  const sitting = await pictureOf('sitting');
+  const petted = [];
   for (const pose of cat ? PETTED_POSES : [])
-    petted.push(await fileOf(widgetFigure(cat, pose)));
+    petted.push(await pictureOf(pose));
 
   const invitation = {
     ...placeOf(CAPTION),
@@ -57,8 +64,9 @@ async function sceneOf(
   return {
     label,
     wall: CAPTION.wall,
-    backdrop: { ...placeOf(BACKDROP), day, night },
-    figure: { ...placeOf(FIGURE_BOUNDS), sitting, petted },
+    place: placeOf(PICTURE),
+    sitting,
+    petted,
     ...(!cat && { invitation }),
   };
 }
@@ -87,9 +95,9 @@ export function createIosWidget(
   return {
     async show(view) {
       await pause(DRAW_AFTER_MS);
-      const files: Awaited<ReturnType<IosPictures['save']>>[] = [];
-      const scene = await sceneOf(view, async image => {
-        const file = await pictures.save(image);
+      const files: ReturnType<IosPictures['save']>[] = [];
+      const scene = await sceneOf(view, image => {
+        const file = pictures.save(image);
         files.push(file);
         return file.uri;
       });
