@@ -18,6 +18,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useStore } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
+import { roomName } from '../../services/rooms/roomName';
 import { SPACE } from '../../theme/theme';
 import { useStack } from './useStack';
 
@@ -36,7 +37,7 @@ export default function SouvenirScreen({ route }: ScreenProps<'Souvenir'>) {
   const placed = stack.filter(each => each.roomId !== null);
   const here = placed.find(each => each.roomId === currentRoomId);
   const nameOfRoom = (roomId: string | null) =>
-    rooms[roomId ?? '']?.name || t('common.firstRoom');
+    roomName(rooms[roomId ?? ''] ?? { name: '' }, t);
   const footer = here ? (
     <Button
       variant="secondary"

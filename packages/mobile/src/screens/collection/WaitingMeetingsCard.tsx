@@ -25,7 +25,7 @@ export default function WaitingMeetingsCard() {
   const title = t('street.waitingTitle');
   const counts = [
     cats > 0 && t('street.waitingCats', { count: cats }),
-    souvenirs > 0 && t('street.waitingSouvenirs', { count: souvenirs }),
+    souvenirs > 0 && t('street.souvenirCount', { count: souvenirs }),
   ].filter(Boolean);
   return (
     <Touchable
