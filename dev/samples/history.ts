@@ -1,5 +1,8 @@
 // Fills the past with walks, through the app's own crediting and dice.
 
+import type { Meeting } from '@pawchime/mobile/src/db/schema/encounters';
+import type { State } from '@pawchime/mobile/src/db/state';
+import type { EncounterService } from '@pawchime/mobile/src/services/encounters/encounterService';
 import {
   meetingType,
   waitingMeetings,
@@ -10,7 +13,26 @@ import type { Phone } from '../standIns/phone';
 
 const WALKS_A_YEAR = 400;
 // Stopping for only some cats leaves a collection with all three kinds of slot.
-const CATS_GREETED = 30;
+const FAVOURITE_KINDS = [1, 2, 4, 5, 9, 10];
+const SHY_KINDS = [12, 15, 16];
+const ON_THE_FLOOR = ['acorn', 'ginkgoLeaf'];
+
+function greet(
+  draft: State,
+  meeting: Meeting,
+  { answerIn }: EncounterService
+): void {
+  const { id, kindId } = meeting;
+  if (kindId === null || meetingType(draft, meeting) === 'gift')
+    return answerIn(draft, id, 'pickUp');
+  const wanted = FAVOURITE_KINDS.includes(kindId)
+    ? 100
+    : 20 + (kindId % 4) * 20;
+  if ((draft.streetCats[kindId]?.familiarity ?? 0) < wanted)
+    answerIn(draft, id, 'feed');
+  delete draft.meetings[id];
+  if (SHY_KINDS.includes(kindId)) delete draft.streetCats[kindId];
+}
 
 export async function addHistory(
   { services, clock }: Phone,
@@ -18,10 +40,13 @@ export async function addHistory(
 ): Promise<void> {
   const { store, encounters, lifecycle, platform } = services;
   const count = years * WALKS_A_YEAR;
-  let greeted = 0;
 
   await store.update(draft => {
     for (let index = 0; index < count; index++) {
+      // The last walk's meetings are left waiting.
+      for (const meeting of waitingMeetings(draft))
+        greet(draft, meeting, encounters);
+
       const startAt = Math.round(
         clock.now() - ((count - index) * 365 * DAY) / WALKS_A_YEAR
       );
@@ -47,18 +72,9 @@ export async function addHistory(
         { at, timeZone: clock.timeZone(), gpsStepCm: 74, hasLocation: true }
       );
       walk.endAt = at;
-
-      for (const meeting of waitingMeetings(draft)) {
-        if (meetingType(draft, meeting) !== 'stranger')
-          encounters.answerIn(draft, meeting.id, 'pickUp');
-        else if (greeted++ >= CATS_GREETED) delete draft.meetings[meeting.id];
-        else
-          (['feed', 'pet'] as const).forEach(care =>
-            encounters.answerIn(draft, meeting.id, care)
-          );
-      }
     }
   });
+  for (const typeId of ON_THE_FLOOR) await encounters.putInRoom(typeId);
   // Loading afresh leaves the history on disk, where years of real use would have it.
   await lifecycle.replaceData(async () =>
     store.replaceContents(await store.readContents())

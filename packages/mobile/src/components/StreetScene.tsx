@@ -63,7 +63,7 @@ interface Props {
   speed?: number;
   /** Points of pavement below the street, for a card or sheet to overlap. */
   apron?: number;
-  /** `StreetFigure`s. */
+  /** `StreetFigure`s and `StreetSpot`s. */
   children?: ReactNode;
 }
 
@@ -86,8 +86,13 @@ export default function StreetScene({
   useEffect(() => scrolling.setActive(isMoving), [scrolling, isMoving]);
 
   return (
-    <View>
-      <View style={[styles.street, { height: STREET_HEIGHT * scale }]}>
+    <View
+      style={[
+        styles.street,
+        { paddingBottom: apron, backgroundColor: streetGround(ambience) },
+      ]}
+    >
+      <View style={{ height: STREET_HEIGHT * scale }}>
         {streetLayers(ambience).map(layer => (
           <Layer
             key={layer.speed}
@@ -98,9 +103,6 @@ export default function StreetScene({
         ))}
         {children}
       </View>
-      <View
-        style={{ height: apron, backgroundColor: streetGround(ambience) }}
-      />
     </View>
   );
 }

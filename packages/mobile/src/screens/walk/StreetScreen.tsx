@@ -11,6 +11,7 @@ import ScreenFooter from '../../components/ScreenFooter';
 import StreetStatusBar from '../../components/StreetStatusBar';
 import { pixelScale } from '../../helpers/pixelScale';
 import { SPACE, TOUCH_TARGET } from '../../theme/theme';
+import Dimming from './Dimming';
 import MeetingCard from './MeetingCard';
 import type { MeetingStage } from './useMeetingStage';
 import WalkScene from './WalkScene';
@@ -37,7 +38,10 @@ export default function StreetScreen({
   const [height, setHeight] = useState(0);
   return (
     <>
-      <StreetStatusBar />
+      <View>
+        <StreetStatusBar />
+        <Dimming stage={stage} />
+      </View>
       <View
         style={styles.scene}
         onLayout={event => setHeight(event.nativeEvent.layout.height || height)}

@@ -3,16 +3,15 @@
 
 import type { AnimationId } from '@pawchime/shared/cats/animationIds';
 import { EFFECTS } from '@pawchime/shared/room/scenery/effects';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { useWindowDimensions } from 'react-native';
 import Sprite from '../../components/Sprite';
 import StreetFigure from '../../components/StreetFigure';
 import StreetScene from '../../components/StreetScene';
 import StreetSpot from '../../components/StreetSpot';
-import { useTheme } from '../../context/ThemeContext';
 import { companionOf } from '../../db/selectors';
 import { useStore } from '../../hooks/useStore';
 import { RADIUS } from '../../theme/theme';
+import Dimming from './Dimming';
 import MeetingFigures, { arrivalSpeed } from './MeetingFigures';
 import type { MeetingStage } from './useMeetingStage';
 import { useWalkingSpeed } from './useWalkingSpeed';
@@ -20,10 +19,6 @@ import { useWalkingSpeed } from './useWalkingSpeed';
 const PIXELS_PER_SECOND = 20;
 const ACROSS = 0.27;
 const TROT = 2;
-const DIMMING = {
-  transitionProperty: 'opacity',
-  transitionDuration: 300,
-} as const;
 
 interface Props {
   scale: number;
@@ -32,7 +27,6 @@ interface Props {
 
 export default function WalkScene({ scale, stage }: Props) {
   const { width } = useWindowDimensions();
-  const { colors } = useTheme();
   const chosen = useStore(companionOf);
   const walkingSpeed = useWalkingSpeed();
   // The cat who is met may be the companion itself, who cannot be in two places.
@@ -45,10 +39,6 @@ export default function WalkScene({ scale, stage }: Props) {
   const pace = stage ? 0 : walkingSpeed;
   let animation: AnimationId = pace > 0 || isNearingSouvenir ? 'walk' : 'sit';
   if (stage?.isMovingIn) animation = 'meow';
-  // Confetti and small things are lost against the shops unless those are dimmed.
-  const isCelebrating =
-    stage?.phase === 'present' &&
-    (stage.isMovingIn || stage.answer === 'pickUp');
 
   return (
     <StreetScene
@@ -60,13 +50,7 @@ export default function WalkScene({ scale, stage }: Props) {
       }
       apron={RADIUS.xl}
     >
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          DIMMING,
-          { backgroundColor: colors.scrim, opacity: isCelebrating ? 0.8 : 0 },
-        ]}
-      />
+      <Dimming stage={stage} overhang={RADIUS.xl} />
       {companion && (
         <StreetFigure
           cat={companion}
