@@ -44,5 +44,5 @@ export default function GridLines({
 }
 
 const styles = StyleSheet.create({
-  grid: { position: 'absolute', opacity: 0.4 },
+  grid: { position: 'absolute', opacity: 0.33 },
 });
