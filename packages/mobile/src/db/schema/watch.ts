@@ -1,9 +1,12 @@
-// The commands from the watch that have been applied.
+// The watch's commands that have been applied, and the alarm chosen on it.
 
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { whole } from '../columns';
 
 export const watchCommands = sqliteTable('watchCommands', {
   id: text().primaryKey(),
-  at: whole(),
+});
+
+/** At most one row. It may name an alarm that is gone. */
+export const watchAlarm = sqliteTable('watchAlarm', {
+  id: text().primaryKey(),
 });

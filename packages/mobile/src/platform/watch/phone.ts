@@ -1,7 +1,0 @@
-// The watch link and the phone's haptics.
-
-import type { Wrist } from './types';
-
-export function createPhoneWrist(): Wrist {
-  return {};
-}
