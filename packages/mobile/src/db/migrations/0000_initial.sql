@@ -165,9 +165,12 @@ CREATE TABLE `wallet` (
 	`coins` integer NOT NULL
 );
 
+CREATE TABLE `watchAlarm` (
+	`id` text PRIMARY KEY NOT NULL
+);
+
 CREATE TABLE `watchCommands` (
-	`id` text PRIMARY KEY NOT NULL,
-	`at` integer NOT NULL
+	`id` text PRIMARY KEY NOT NULL
 );
 
 CREATE TABLE `widgetTaps` (
