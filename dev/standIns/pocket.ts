@@ -11,7 +11,14 @@ import type {
 import { OFF_DUTY, type KeepAlive } from '@pawchime/shared/pocket/duty';
 import type { Host } from './host';
 
-export function createPocketStandIn({ clock, remember, isOpen }: Host) {
+const NO_LOCKS = { walk: 0, test: 0 };
+
+export function createPocketStandIn({
+  clock,
+  remember,
+  isOpen,
+  isRunning,
+}: Host) {
   const keepAlive = remember<KeepAlive>('keepAlive', 'service');
   const faults = remember<Faults>('pocketFaults', {});
   const refusesToRun = remember('refusesToRun', false);
@@ -20,8 +27,13 @@ export function createPocketStandIn({ clock, remember, isOpen }: Host) {
   const duty = createSignal(OFF_DUTY);
   const status = createSignal<LiveStatus | null>(null);
   /** When each lock ends. */
-  const wakeLocks = createSignal({ walk: 0, test: 0 });
+  const wakeLocks = createSignal(NO_LOCKS);
   let onWake = () => {};
+
+  isRunning.subscribe(() => {
+    duty.set(OFF_DUTY);
+    wakeLocks.set(NO_LOCKS);
+  });
 
   const without = (id: string) =>
     scheduled.get().filter(note => note.id !== id);

@@ -11,10 +11,10 @@ const HEADS_UP: AndroidImportance.HIGH = 4;
 
 /** Milliseconds off and on, in turn. */
 const VIBRATIONS: Record<NoteChannel, number[]> = {
-  alarm: [100, 500, 200, 500, 200, 900],
-  meeting: [100, 90, 110, 90],
-  quarter: [100, 70],
-  notice: [100, 200],
+  alarm: [0, 500, 200, 500, 200, 900],
+  meeting: [0, 90, 110, 90],
+  quarter: [0, 70],
+  notice: [0, 200],
 };
 
 export function androidChannel(channel: NoteChannel) {

@@ -20,14 +20,13 @@ export function createAndroidNotifier(library: NotifeeLibrary): Notifier {
   const { AndroidCategory, AndroidStyle, AndroidVisibility } = library;
 
   const notifier = createNotifeeNotifier(library, async note => {
-    const { id, importance, sound, vibration } = androidChannel(note.channel);
     const body = escapeHtml(note.body);
     return {
       id: note.id,
       title: escapeHtml(note.title),
       body,
       android: {
-        channelId: id,
+        channelId: androidChannel(note.channel).id,
         smallIcon: 'notification_icon',
         color: LIGHT_THEME.colors.accentEdge,
         visibility: AndroidVisibility.PUBLIC,
@@ -40,10 +39,6 @@ export function createAndroidNotifier(library: NotifeeLibrary): Notifier {
           title: escapeHtml(action.title),
           pressAction: { id: action.id },
         })),
-        // Android 7 has no channels.
-        importance,
-        sound,
-        vibrationPattern: vibration,
       },
     };
   });
