@@ -15,7 +15,7 @@ const PLACES: [catalogId: string, x: number, y: number][] = [
   ['waveRug', 4, 5],
   ['teaTable', 6, 5],
   ['catBed', 0, 6],
-  ['floorCushion', 4, 6],
+  ['toyMouse', 7, 9],
   ['paperLantern', 0, 9],
   ['foodBowl', 2, 9],
   ['waterBowl', 4, 9],

@@ -31,13 +31,16 @@ function cat(
 }
 
 const FAMILY: Newcomer[] = [
-  cat(
-    'Mikan',
-    'mixed',
-    'tabbyWhite',
-    'Affectionate and always hungry.',
-    'Loves lying in the sun.'
-  ),
+  {
+    ...cat(
+      'Mikan',
+      'mixed',
+      'tabbyWhite',
+      'Affectionate, talkative and always hungry.',
+      'Loves lying in the sun.'
+    ),
+    colors: DEFAULT_LOOK.colors,
+  },
   cat('Sumi', 'exotic', 'tuxedo', 'Shy and quiet.', 'Hides in boxes.'),
   {
     ...cat(

@@ -25,9 +25,11 @@ import {
   furnitureKind,
 } from '@pawchime/shared/room/furniture/catalog';
 import * as room from '@pawchime/shared/room/geometry';
+import { footprint, type Placement } from '@pawchime/shared/room/layout';
 import { drawBackdrop } from '@pawchime/shared/room/scenery/backdrop';
 import * as effects from '@pawchime/shared/room/scenery/effects';
-import { litCat, litFurniture } from '@pawchime/shared/room/scenery/lighting';
+import { lampsOf, litItemArt } from '@pawchime/shared/room/scenery/itemLight';
+import { litCat } from '@pawchime/shared/room/scenery/lighting';
 import { TILE } from '@pawchime/shared/street/geometry';
 import {
   STREET_GROUND_Y,
@@ -92,26 +94,17 @@ function catPlacer(scene: PixelImage, ambience: Ambience, first: number) {
   };
 }
 
-function itemsOf(backgroundId: room.BackgroundId) {
+function itemsOf(backgroundId: room.BackgroundId): Placement[] {
   return LAYOUTS[backgroundId].split(', ').map(entry => {
-    const [id = '', column, row] = entry.split(' ');
-    const kind = furnitureKind(id);
-    const y = room.FLOOR_TOP + Number(row) * room.CELL;
-    return {
-      kind,
-      x: Number(column) * room.CELL,
-      y,
-      floorY: y + kind.rows * room.CELL,
-    };
+    const [catalogId = '', column, row] = entry.split(' ');
+    return { catalogId, x: Number(column), y: Number(row) };
   });
 }
 
 function furnishedRoom(backgroundId: room.BackgroundId, ambience: Ambience) {
   const items = itemsOf(backgroundId);
-  const lights = items.flatMap(({ kind: { light }, x, floorY }) =>
-    light ? [{ ...light, x: x + light.x, y: floorY - light.lift, floorY }] : []
-  );
-  const scene = drawBackdrop({ backgroundId, ambience, bounds: ROOM, lights });
+  const lighting = { backgroundId, ambience, lights: lampsOf(items) };
+  const scene = drawBackdrop({ ...lighting, bounds: ROOM });
   const weather = effects.windowWeather(backgroundId, ambience)?.frames[0];
   if (weather) overlay(scene, weather, room.WINDOW.x, room.WINDOW.y - ROOM.y);
 
@@ -127,19 +120,12 @@ function furnishedRoom(backgroundId: room.BackgroundId, ambience: Ambience) {
     76,
     146 - ROOM.y
   );
-  for (const { kind, x, y, floorY } of items) {
-    const { back, front, left, top } = furnitureArt(kind.id);
-    const middle = x + (kind.columns * room.CELL) / 2;
-    const nearLamp = lights.some(
-      lamp => Math.hypot(lamp.x - middle, lamp.floorY - floorY) < lamp.radius
-    );
+  for (const item of items) {
+    const kind = furnitureKind(item.catalogId);
+    const base = footprint(item);
+    const { back, front, left, top } = litItemArt(item, lighting);
     const draw = (image: PixelImage) =>
-      overlay(
-        scene,
-        litFurniture(image, ambience, nearLamp),
-        x + left,
-        y + top - ROOM.y
-      );
+      overlay(scene, image, left, top - ROOM.y);
     draw(back);
     const seat = kind.ledge
       ? undefined
@@ -147,8 +133,8 @@ function furnishedRoom(backgroundId: room.BackgroundId, ambience: Ambience) {
     if (seat)
       placeCat(
         seat.place === 'on' ? 'loaf' : 'sit',
-        x + seat.x,
-        floorY - seat.lift - ROOM.y
+        base.left + seat.x,
+        base.bottom - seat.lift - ROOM.y
       );
     if (front) draw(front);
   }

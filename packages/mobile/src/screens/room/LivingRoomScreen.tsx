@@ -1,6 +1,6 @@
 // The current room, alive while it is in view, under a sheet of things to do.
 
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import SceneSheet, { SHEET_HANDLE_HEIGHT } from '../../components/SceneSheet';
 import { useServices } from '../../context/ServicesContext';
@@ -12,10 +12,10 @@ import RoomControls, { CONTROLS_HEIGHT } from './RoomControls';
 import RoomScene from './RoomScene';
 
 const LOW_SHEET = SHEET_HANDLE_HEIGHT + CONTROLS_HEIGHT;
-const SHEET_STOPS = [LOW_SHEET, '80%'];
+const SHEET_STOPS = [LOW_SHEET, '68%'];
 
 export default function LivingRoomScreen() {
-  const { roomLife, sound } = useServices();
+  const { roomLife } = useServices();
   const isVisible = useIsVisible();
   const room = useStore(state => state.rooms[state.settings.currentRoomId]);
   const [size, setSize] = useState<{ width: number; height: number }>();
@@ -24,9 +24,6 @@ export default function LivingRoomScreen() {
   useLayoutEffect(() => {
     if (isVisible) return roomLife.watch();
   }, [isVisible, roomLife]);
-  useEffect(() => {
-    if (isVisible) return sound.enterRoom();
-  }, [isVisible, sound]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden screen may report no size.

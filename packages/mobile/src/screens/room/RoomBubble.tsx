@@ -13,6 +13,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useSignal, useStore } from '../../hooks/useStore';
 import { SPACE } from '../../theme/theme';
 import type { RoomFrame } from './roomFrame';
+import { useHasPainted } from './useHasPainted';
 import { useScene } from './useScene';
 import { useTravel } from './useTravel';
 
@@ -51,9 +52,10 @@ function Bubble({ line, segment, frame: { scale, bounds } }: Props) {
       tailOffset: Math.max(-widestOffset, Math.min(widestOffset, offset)),
     };
   }, [bounds, ceiling, height, scale, segment, width]);
+  const { glide } = useTravel(motion, 1, useHasPainted(line));
 
   return (
-    <Animated.View style={[styles.lane, useTravel(motion, 1).glide]}>
+    <Animated.View style={[styles.lane, glide]}>
       <View
         ref={paper}
         testID="room-bubble"

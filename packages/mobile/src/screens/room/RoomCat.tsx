@@ -4,7 +4,7 @@ import type { Ambience } from '@pawchime/shared/room/ambience';
 import { CAT_SHADOW } from '@pawchime/shared/room/scenery/effects';
 import { figureOf } from '@pawchime/shared/room/scenery/figure';
 import type { CatView } from '@pawchime/shared/room/simulation/types';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -25,6 +25,8 @@ interface Props {
   depth: number;
   ambience: Ambience;
   scale: number;
+  /** Until then the cat is one still frame, which is far quicker to draw. */
+  hasPainted: boolean;
 }
 
 export default memo(function RoomCat({
@@ -33,11 +35,24 @@ export default memo(function RoomCat({
   depth,
   ambience,
   scale,
+  hasPainted,
 }: Props) {
   const { t } = useTranslation();
   const { roomLife, run } = useServices();
-  const { glide, hop } = useTravel(segment, scale);
-  const { body, emote, height } = figureOf(cat, segment, ambience);
+  const { glide, hop } = useTravel(segment, scale, hasPainted);
+  const { body, emote, height } = useMemo(
+    () => figureOf(cat, segment, ambience, !hasPainted),
+    [cat, segment, ambience, hasPainted]
+  );
+  const label = useMemo(
+    () =>
+      t('room.catDoing', {
+        name: cat.name,
+        doing: t(`room.doing_${behaviourId}`),
+      }),
+    [t, cat.name, behaviourId]
+  );
+  const hint = useMemo(() => t('room.petHint'), [t]);
   // The target hugs the cat, so that it hides little of the cats behind.
   const leastSide = Math.ceil(TOUCH_TARGET / scale);
   const feet = {
@@ -89,11 +104,8 @@ export default memo(function RoomCat({
       <Pressable
         testID={`room-cat-${cat.id}`}
         role="button"
-        aria-label={t('room.catDoing', {
-          name: cat.name,
-          doing: t(`room.doing_${behaviourId}`),
-        })}
-        accessibilityHint={t('room.petHint')}
+        aria-label={label}
+        accessibilityHint={hint}
         onPress={() => run(roomLife.pet(cat.id))}
         style={StyleSheet.absoluteFill}
       />

@@ -2,10 +2,28 @@
 
 import type { Ambience } from '@pawchime/shared/room/ambience';
 import { positionAt } from '@pawchime/shared/room/simulation/motion';
+import { startTransition, useLayoutEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
-import { useSignal, useStore } from '../../hooks/useStore';
+import { useStore } from '../../hooks/useStore';
+import type { Scene } from '../../services/roomLife/stage';
 import RoomCat from './RoomCat';
 import RoomObject from './RoomObject';
+import { useHasPainted } from './useHasPainted';
+
+/** Within a showing, changes render in slices, so drawing a new clip drops no frame. */
+function useUnhurriedScene(): Scene | null {
+  const { scene } = useServices().roomLife;
+  const [shown, setShown] = useState(scene.get);
+  useLayoutEffect(() => {
+    setShown(scene.get());
+    return scene.subscribe((next, before) => {
+      if (next?.showing === before?.showing)
+        startTransition(() => setShown(next));
+      else setShown(next);
+    });
+  }, [scene]);
+  return shown;
+}
 
 interface Props {
   roomId: string;
@@ -13,10 +31,12 @@ interface Props {
   scale: number;
 }
 
-export default function RoomLife({ roomId, ...look }: Props) {
-  const scene = useSignal(useServices().roomLife.scene);
+export default function RoomLife({ roomId, ambience, scale }: Props) {
+  const scene = useUnhurriedScene();
+  const hasPainted = useHasPainted(scene?.showing ?? 0);
   const cats = useStore(state => state.cats);
   if (scene?.roomId !== roomId) return null;
+  const look = { ambience, scale, hasPainted };
   return (
     <>
       {scene.cats.map(view => {

@@ -25,6 +25,7 @@ interface Props {
   isInAir: boolean;
   ambience: Ambience;
   scale: number;
+  hasPainted: boolean;
 }
 
 export default memo(function RoomObject({
@@ -33,11 +34,12 @@ export default memo(function RoomObject({
   isInAir,
   ambience,
   scale,
+  hasPainted,
 }: Props) {
   const { t } = useTranslation();
   const { roomLife } = useServices();
   const language = useStore(({ settings }) => settings.language);
-  const { glide, hop } = useTravel(motion, scale);
+  const { glide, hop } = useTravel(motion, scale, hasPainted);
   const isSpilled = state === 'fallen' && !isInAir;
   const art =
     state === 'souvenir'

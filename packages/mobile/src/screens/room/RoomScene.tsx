@@ -1,6 +1,6 @@
 // The living room as a picture that fills its parent, with its cats and its toy.
 
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import type { Room } from '../../db/schema/rooms';
@@ -14,6 +14,7 @@ import { frameRoom, type Viewport } from './roomFrame';
 import RoomFurniture from './RoomFurniture';
 import RoomLife from './RoomLife';
 import RoomTopBar from './RoomTopBar';
+import { useHasPainted } from './useHasPainted';
 import { useLighting } from './useLighting';
 
 interface Props extends Omit<Viewport, 'top'> {
@@ -21,8 +22,9 @@ interface Props extends Omit<Viewport, 'top'> {
 }
 
 export default function RoomScene({ room, width, height, bottom }: Props) {
+  const { roomLife, sound } = useServices();
   const isVisible = useIsVisible();
-  const isToyOut = useSignal(useServices().roomLife.toy) !== null;
+  const isToyOut = useSignal(roomLife.toy) !== null;
   const items = useStore(state => itemsIn(state, room.id));
   const lighting = useLighting(room.backgroundId, items);
   // The wall runs on behind the status bar, which spares a small phone a size.
@@ -30,6 +32,12 @@ export default function RoomScene({ room, width, height, bottom }: Props) {
     () => frameRoom({ width, height, top: 0, bottom }),
     [width, height, bottom]
   );
+  // The picture comes first: starting a tune can take a while.
+  const mayPlayMusic = useHasPainted() && isVisible;
+  useEffect(() => {
+    if (mayPlayMusic) return sound.enterRoom();
+  }, [mayPlayMusic, sound]);
+
   const { scale } = frame;
   const { ambience } = lighting;
   const isWallPale = ambience.light === 'day' && room.backgroundId !== 'loft';

@@ -10,6 +10,7 @@ import PixelArt from '../../components/PixelArt';
 import { useServices } from '../../context/ServicesContext';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import Placed from './Placed';
+import { useHasPainted } from './useHasPainted';
 
 interface Props {
   lighting: Lighting;
@@ -21,9 +22,10 @@ export default function WindowWeather({ lighting, scale }: Props) {
   const { backgroundId, ambience } = lighting;
   const isVisible = useIsVisible();
   const isMoving = !useReducedMotion() && isVisible;
+  const hasPainted = useHasPainted();
   const clip = useMemo(
-    () => windowWeather(backgroundId, ambience),
-    [backgroundId, ambience]
+    () => (hasPainted ? windowWeather(backgroundId, ambience) : null),
+    [backgroundId, ambience, hasPainted]
   );
   const [ticks, setTicks] = useState(0);
   useEffect(() => {

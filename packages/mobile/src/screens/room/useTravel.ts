@@ -2,20 +2,22 @@
 // walk or a jump runs no JavaScript between its start and its end.
 
 import type { Point } from '@pawchime/shared/pixels/image';
-import type { Motion } from '@pawchime/shared/room/simulation/motion';
+import {
+  positionAt,
+  type Motion,
+} from '@pawchime/shared/room/simulation/motion';
 import { useMemo } from 'react';
 import { PixelRatio, type ViewStyle } from 'react-native';
 import {
+  css,
   cubicBezier,
   steps,
   useReducedMotion,
+  type CSSKeyframesRule,
   type CSSStyle,
 } from 'react-native-reanimated';
 import { useServices } from '../../context/ServicesContext';
-import { useIsVisible } from '../../hooks/useIsVisible';
 
-/** A motion that is drawn only this late still plays from its start. */
-const FORGIVEN_LATENESS_MS = 150;
 /** The rising half of a parabola. */
 const RISE = cubicBezier(1 / 3, 2 / 3, 2 / 3, 1);
 
@@ -26,37 +28,45 @@ interface Travel {
   hop?: CSSStyle<ViewStyle>;
 }
 
+// New keyframes are costly, and jumps come in a few dozen heights.
+const rises = new Map<number, CSSKeyframesRule>();
+
+function riseTo(height: number): CSSKeyframesRule {
+  const rise =
+    rises.get(height) ??
+    css.keyframes({
+      from: { transform: [{ translateY: 0 }] },
+      to: { transform: [{ translateY: -height }] },
+    });
+  rises.set(height, rise);
+  return rise;
+}
+
 function standingAt({ x, y }: Point, scale: number) {
   const snap = (value: number) => PixelRatio.roundToNearestPixel(value * scale);
   return { transform: [{ translateX: snap(x) }, { translateY: snap(y) }] };
 }
 
-function travelOf(motion: Motion, scale: number, now: number): Travel {
-  const { startAt, endAt, from, to, arc } = motion;
-  const skipped = now - startAt > FORGIVEN_LATENESS_MS ? now - startAt : 0;
-  const duration = endAt - now + skipped;
+function travelOf(
+  { from, to, arc }: Motion,
+  scale: number,
+  ms: number
+): Travel {
   const reach = Math.max(Math.abs(to.x - from.x), Math.abs(to.y - from.y));
   const devicePixels = Math.round(reach * scale * PixelRatio.get());
-  const start = standingAt(from, scale);
   const glide: Travel['glide'] = {
-    ...start,
-    animationName: { from: start, to: standingAt(to, scale) },
-    animationDuration: duration,
-    animationDelay: -skipped,
+    ...standingAt(to, scale),
+    transitionProperty: 'transform',
+    transitionDuration: ms,
     // A sprite between two device pixels would blur.
-    animationTimingFunction: steps(Math.max(1, devicePixels)),
-    animationFillMode: 'forwards',
+    transitionTimingFunction: steps(Math.max(1, devicePixels)),
   };
   if (arc === 0) return { glide };
   return {
     glide,
     hop: {
-      animationName: {
-        from: { transform: [{ translateY: 0 }] },
-        to: { transform: [{ translateY: -arc * scale }] },
-      },
-      animationDuration: duration / 2,
-      animationDelay: -skipped,
+      animationName: riseTo(arc * scale),
+      animationDuration: ms / 2,
       animationTimingFunction: RISE,
       animationIterationCount: 2,
       animationDirection: 'alternate',
@@ -64,14 +74,20 @@ function travelOf(motion: Motion, scale: number, now: number): Travel {
   };
 }
 
-export function useTravel(motion: Motion, scale: number): Travel {
+/** A glide starts where the view was last drawn, so it waits for `hasPainted`. */
+export function useTravel(
+  motion: Motion,
+  scale: number,
+  hasPainted: boolean
+): Travel {
   const { clock } = useServices();
-  const isVisible = useIsVisible();
-  const mayMove = !useReducedMotion() && isVisible;
+  const isStill = useReducedMotion();
   return useMemo(() => {
     const now = clock.now();
-    return mayMove && motion.from !== motion.to && now < motion.endAt
-      ? travelOf(motion, scale, now)
-      : { glide: standingAt(motion.to, scale) };
-  }, [clock, mayMove, motion, scale]);
+    if (isStill || motion.from === motion.to || now >= motion.endAt)
+      return { glide: standingAt(motion.to, scale) };
+    return hasPainted
+      ? travelOf(motion, scale, motion.endAt - now)
+      : { glide: standingAt(positionAt(motion, now).point, scale) };
+  }, [clock, hasPainted, isStill, motion, scale]);
 }

@@ -16,6 +16,7 @@ import { createFleeting } from './fleeting';
 import { itemsIn } from './roomContents';
 import { createStage } from './stage';
 import { createVoices, justEndedWalk, type Occasion } from './voices';
+import { warmUpAfterLaunch } from './warmUp';
 
 const BUBBLE_MS = 5 * SECOND;
 const QUIET_AFTER_SPEECH_MS = 14 * SECOND;
@@ -76,6 +77,7 @@ export function createRoomLifeService(core: Core & { sound: SoundService }) {
     stage.direct((room, at) => room.greet(at));
   }
 
+  warmUpAfterLaunch(core);
   stage.scene.subscribe((scene, before) => {
     if (!scene || !before) return;
     if (hasObjectLanded(scene, before)) playUnasked('thud');

@@ -14,6 +14,8 @@ const SHORTEST_WAIT_MS = 40;
 
 export interface Scene extends RoomView {
   roomId: string;
+  /** Rises whenever this scene does not follow on from the last. */
+  showing: number;
   /** The instant whose depths give the drawing order until the next scene. */
   at: number;
 }
@@ -37,6 +39,7 @@ export function createStage({ store, clock, platform }: Core) {
   const scene = createSignal<Scene | null>(null);
   let run: Run | undefined;
   let isPlaying = false;
+  let showing = 0;
   let cancelTimer = () => {};
 
   /** Does nothing while nobody watches. */
@@ -55,7 +58,7 @@ export function createStage({ store, clock, platform }: Core) {
     cancelTimer = clock.after(Math.max(SHORTEST_WAIT_MS, wakeAt - at), () =>
       direct((room, now) => room.advance(now))
     );
-    scene.set({ ...simulation.view(), roomId, at });
+    scene.set({ ...simulation.view(), roomId, showing, at });
     return result;
   }
 
@@ -73,6 +76,7 @@ export function createStage({ store, clock, platform }: Core) {
       const seed = platform.system.newSeed();
       const setup = { ...contents, seed, at, timeZone };
       run = { roomId, timeZone, simulation: new RoomSimulation(setup) };
+      showing++;
     }
     direct((room, now) => room.update(contents, now));
   }
@@ -86,6 +90,7 @@ export function createStage({ store, clock, platform }: Core) {
     direct,
     play(): void {
       isPlaying = true;
+      showing++;
       takeContents();
     },
     pause(): void {

@@ -2,7 +2,6 @@
 
 import type { AnimationId } from '../../cats/animationIds';
 import type { SpotUse } from '../furniture/types';
-import { HALF_CAT_WIDTH } from '../simulation/cells';
 import { distance } from '../simulation/motion';
 import { at, type Behaviour, type Turn } from './contract';
 import { inTwoBouts, perhapsMeow, pounceAt } from './moves';
@@ -19,6 +18,15 @@ import {
 const PROMPTED = { interests: [], pace: 'calm', share: 0 } as const;
 /** A cat this near the front has no need to come closer. */
 const WITHIN_REACH = 48;
+/** Where each chaser lands, from under the toy, so that they do not pile up. */
+const SIDES_OF_TOY = [
+  { x: -13, y: 0 },
+  { x: 13, y: 0 },
+  { x: -26, y: 16 },
+  { x: 26, y: -16 },
+] as const;
+/** A chaser crouches this many times as far out as it will land. */
+const RUN_UP = 2.2;
 
 const POSE_FOR_USE: Partial<Record<SpotUse, AnimationId>> = {
   box: 'peek',
@@ -45,19 +53,22 @@ function nuzzle(turn: Turn): void {
 }
 
 function chaseToy(turn: Turn): boolean {
-  const { room, script, seconds } = turn;
+  const { room, cat, script, seconds } = turn;
   if (!room.toy) return false;
   const below = room.seating.floor.nearestCell(room.toy).point;
+  const chasers = room.cats.filter(
+    other => other === cat || other.activity?.behaviourId === 'chaseToy'
+  );
+  const side = SIDES_OF_TOY[chasers.indexOf(cat)] ?? SIDES_OF_TOY[0];
+  const beside = (reach: number) => ({
+    x: below.x + side.x * reach,
+    y: below.y + side.y * reach,
+  });
   script
-    .goTo(floorNear(turn, below, 3), 'run')
+    .goTo(floorNear(turn, beside(RUN_UP), 3), 'run')
     .face(room.toy)
     .act('crouch', seconds * 0.4);
-  // Each cat lands short on its own side, so that chasers do not pile up.
-  const { x, y } = script.seat.point;
-  pounceAt(turn, {
-    x: below.x + Math.sign(x - below.x) * HALF_CAT_WIDTH,
-    y: (y + below.y) / 2,
-  });
+  pounceAt(turn, beside(1));
   script.face(room.toy).act('playFight', seconds * 0.4);
   return true;
 }

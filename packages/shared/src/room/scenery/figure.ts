@@ -9,6 +9,7 @@ import type { Ambience, Light } from '../ambience';
 import type { Segment } from '../simulation/types';
 import { EFFECTS, type EffectId } from './effects';
 import { litCat } from './lighting';
+import { stillClip } from './stillClip';
 
 /** The point is the clip's top left corner. */
 export type PlacedClip = Point & { clip: Clip };
@@ -56,9 +57,11 @@ function placeEmote(effect: EffectId, head: Point): PlacedClip {
 export function figureOf(
   cat: CatAppearance,
   { animation, facing, place, effect }: Segment,
-  ambience: Ambience
+  ambience: Ambience,
+  isStill: boolean
 ): Figure {
-  const clip = litClip(catClip(cat, animation, facing), ambience);
+  const draw = isStill ? stillClip : catClip;
+  const clip = litClip(draw(cat, animation, facing), ambience);
   const lift =
     place === 'inside' && LOW_POSES.includes(animation) ? BEDDING_HEIGHT : 0;
   const height = heightOf(clip) + lift;

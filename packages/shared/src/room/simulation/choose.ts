@@ -2,6 +2,7 @@
 
 import type { Interest, Personality } from '../../personality/types';
 import { pickWeighted } from '../../random/random';
+import type { Temperature } from '../ambience';
 import {
   BEHAVIOUR_IDS,
   BEHAVIOURS,
@@ -30,6 +31,12 @@ const HABIT_ROUND_SECONDS = 40;
 /** The last cat awake seldom lies down, so there is always someone to watch. */
 const LAST_AWAKE_NAPS = { mild: 0.01, cold: 0.1, hot: 0.1 };
 const FEWEST_CATS_TO_KEEP_WATCH = 3;
+const COMFORTS: Record<Temperature, readonly BehaviourId[]> = {
+  cold: ['curlInBed', 'curlOnFloor'],
+  mild: [],
+  hot: ['sprawl'],
+};
+const COMFORT_BEFORE_HABITS_SECONDS = 14;
 
 const knownOptions = new WeakMap<
   Personality,
@@ -105,6 +112,16 @@ function showHabit(room: Room, cat: Cat): boolean {
   });
 }
 
+/** Cold or heat shows on a cat when the room opens, before its habits do. */
+function showWeather(room: Room, cat: Cat): boolean {
+  const comforts = COMFORTS[room.conditions.ambience.temperature];
+  if (cat.steps.length > 0 || comforts.length === 0) return false;
+  const showing = optionsFor(room, cat).filter(({ id }) =>
+    comforts.includes(id)
+  );
+  return startOneOf(room, cat, showing, COMFORT_BEFORE_HABITS_SECONDS);
+}
+
 /** A cat that cares nothing for a seat gives it up to one with the habit. */
 function makeWayFor(room: Room, cat: Cat): boolean {
   const occupant = room.cats.find(other => {
@@ -123,7 +140,7 @@ export function chooseActivity(room: Room, cat: Cat): void {
   const sequel = cat.activity && SEQUELS[cat.activity.behaviourId];
   if (sequel && startActivity(room, cat, sequel)) return;
   if (cat.habitsToShow.length > 0 && room.now < cat.showsHabitsUntil) {
-    if (showHabit(room, cat)) return;
+    if (showWeather(room, cat) || showHabit(room, cat)) return;
     if (makeWayFor(room, cat) && showHabit(room, cat)) return;
   }
   // Sitting about is always possible, so the draw cannot come up empty.
