@@ -3,7 +3,7 @@
 import { moodOf } from '@pawchime/shared/care/mood';
 import { personalityOf } from '@pawchime/shared/personality/corrections';
 import { dayPartOf } from '@pawchime/shared/personality/types';
-import { createRandom } from '@pawchime/shared/random/random';
+import { createRandom, type Random } from '@pawchime/shared/random/random';
 import { ambienceAt } from '@pawchime/shared/room/ambience';
 import {
   chooseLine,
@@ -37,6 +37,7 @@ export function createVoices(core: Core) {
   const replies = createPreparedReplies(core);
   // Kept apart, so that chatter cannot push an answer out of memory.
   const recent: Record<Occasion, string[]> = { answer: [], chatter: [] };
+  let random: Random | undefined;
   core.lifecycle.add({ forget: replies.forget });
 
   function contextOf(cat: Cat, activity: SpeechActivity): SpeechContext {
@@ -69,13 +70,9 @@ export function createVoices(core: Core) {
         activity === 'greeting' ? undefined : replies.take(cat.id);
       const reply =
         prepared && !said.includes(prepared.line) ? prepared : undefined;
+      random ??= createRandom(platform.system.newSeed());
       const line =
-        reply?.line ??
-        chooseLine(
-          contextOf(cat, activity),
-          said,
-          createRandom(platform.system.newSeed())
-        );
+        reply?.line ?? chooseLine(contextOf(cat, activity), said, random);
       recent[occasion] = [...said, line].slice(-REMEMBERED_LINES);
       return { line, catalogId: reply?.itemId };
     },

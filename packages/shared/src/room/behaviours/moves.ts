@@ -61,7 +61,9 @@ export function pounceAt({ room, script }: Turn, target: Point): Script {
     x: withinWalls(Math.round(from.x + (target.x - from.x) * reach)),
     y: Math.round(from.y + (target.y - from.y) * reach),
   };
-  const isClear = room.seating.floor.isClearBetween(from, landing);
+  const { floor } = room.seating;
+  const isClear =
+    floor.isOpenAt(landing.x, landing.y) && floor.isClearBetween(from, landing);
   return script
     .face(target)
     .jumpTo(isClear ? floorSeat(landing) : script.seat, 'pounce');

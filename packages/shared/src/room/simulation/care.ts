@@ -117,7 +117,9 @@ export function moveToy(room: Room, toy: Point): void {
     chasers.length > 0
       ? chasers.filter(cat => hasLostToy(room, cat, toy))
       : keenest(room, MOST_CHASERS, playfulness);
-  for (const cat of starting) startActivity(room, cat, 'chaseToy');
+  // A chaser's side of the toy follows from its place in the room's order.
+  for (const cat of room.cats.filter(each => starting.includes(each)))
+    startActivity(room, cat, 'chaseToy');
 }
 
 export function putBack(room: Room, id: string): boolean {

@@ -20,7 +20,6 @@ export interface Position {
 }
 
 export function positionAt(motion: Motion, at: number): Position {
-  'worklet';
   const { startAt, endAt, from, to, arc, fromDepth, toDepth } = motion;
   const done =
     at >= endAt ? 1 : Math.max(0, (at - startAt) / (endAt - startAt));
