@@ -139,7 +139,7 @@ test('check 7: the cat in the room uses the drawn sprite', async ({ app }) => {
 
   await expect(app.text('Welcome home, Puddle.')).toBeVisible();
   const { id, sprite } = await onlyCat(app);
-  const inRoom = app.screen.getByTestId(`room-cat-${id}`);
+  const inRoom = app.screen.getByTestId(`room-cat-${id}`).locator('..');
   await expect.poll(() => colorsOf(inRoom)).toContain(BOARD_BLUE);
   expect(await colorsOf(inRoom)).not.toContain('#f29b42');
 
@@ -260,4 +260,25 @@ test('a full studio refuses another cat before the form opens', async ({
   await expect(app.text('You have made 200 cats')).toBeVisible();
   await expect(app.role('textbox', 'Name')).toBeHidden();
   expect(await app.button(/, Living Room$/).count()).toBeLessThan(60);
+});
+
+test('a visitor has a page with nothing to change, and is not in the studio', async ({
+  app,
+}) => {
+  await app.open({ samples: ['cat'] });
+  const { id: catId } = await onlyCat(app);
+  await app.screen.evaluate(id => {
+    const { store, clock } = window.pawchime.phone.services;
+    const visit = {
+      origin: 'visitor',
+      visitPeer: 'Momo',
+      visitEndsAt: clock.now() + 3_600_000,
+    };
+    return store.update(draft => void Object.assign(draft.cats[id], visit));
+  }, catId);
+  await app.goTo('CatStudio');
+  await expect(app.text('No cats yet')).toBeVisible();
+  await app.goTo('CatProfile', { catId });
+  await expect(app.text('Momo')).toBeVisible();
+  await expect(app.button(/Edit|Delete|Walk/)).toHaveCount(0);
 });

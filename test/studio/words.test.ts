@@ -79,6 +79,6 @@ test('the diary tells the two nights of a day apart, and names only cats that ar
   expect(diaryLines(entries, id => ({ sumi: 'Sumi' })[id], t)).toEqual([
     'Passed the small hours napping in bed.',
     'Began the morning basking in the sun, then play-fighting with Sumi.',
-    'Rounded off the night playing chase.',
+    'Rounded off the day playing chase.',
   ]);
 });

@@ -1,5 +1,6 @@
 // One colour to choose from several. The chosen one wears a ring.
 
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { RADIUS, TOUCH_TARGET } from '../theme/theme';
@@ -11,14 +12,14 @@ interface Props {
   color: string | null;
   label: string;
   isChosen: boolean;
-  onPress(): void;
+  onChoose(color: string | null): void;
 }
 
-export default function ColorSwatch({
+export default memo(function ColorSwatch({
   color,
   label,
   isChosen,
-  onPress,
+  onChoose,
 }: Props) {
   const { colors } = useTheme();
   return (
@@ -26,7 +27,7 @@ export default function ColorSwatch({
       role="radio"
       label={label}
       aria-checked={isChosen}
-      onPress={() => onPress()}
+      onPress={() => onChoose(color)}
       style={[styles.ring, isChosen && { borderColor: colors.progress }]}
     >
       <View
@@ -42,7 +43,7 @@ export default function ColorSwatch({
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: {

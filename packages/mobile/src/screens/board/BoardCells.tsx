@@ -1,9 +1,9 @@
-// The cells in view under their grid lines. Only this renders during a stroke.
+// The cells in view under their grid lines.
 
 import { drawingImage } from '@pawchime/shared/cats/drawing';
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
+import { CLEAR, colorOf, type PixelImage } from '@pawchime/shared/pixels/image';
 import { tracePaths } from '@pawchime/shared/pixels/paths';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
@@ -20,8 +20,24 @@ function linesEvery(cells: number): string {
 const GRIDS = [linesEvery(1), linesEvery(8)];
 const MIRROR_LINE = `M${CAT_SIZE / 2} 0v${CAT_SIZE}`;
 
-// A stroke changes a few colours, and the other paths need not render.
-const KeptPath = memo(Path);
+function pathsOf(image: PixelImage) {
+  return tracePaths(image).map(path => <Path key={path.fill} {...path} />);
+}
+
+/** Only the cells that the finger has changed, so a stroke renders one path. */
+function Stroke({ board }: { board: Board }) {
+  const { colors } = useTheme();
+  const { drawing } = useSignal(board.history);
+  const stroke = useSignal(board.stroke);
+  if (!stroke) return null;
+
+  const erased = colorOf(colors.progressTrack);
+  const image = drawingImage(stroke);
+  const pixels = image.pixels.map((color, cell) =>
+    stroke[cell] === drawing[cell] ? CLEAR : color || erased
+  );
+  return pathsOf({ ...image, pixels });
+}
 
 interface Props {
   board: Board;
@@ -31,18 +47,16 @@ interface Props {
 export default function BoardCells({ board, size }: Props) {
   const { colors } = useTheme();
   const { drawing } = useSignal(board.history);
-  const stroke = useSignal(board.stroke);
   const isMirrored = useSignal(board.isMirrored);
   const { x, y, span } = useSignal(board.viewport);
   const point = span / size;
   return (
     <View style={styles.cells}>
       <Svg width="100%" height="100%" viewBox={`${x} ${y} ${span} ${span}`}>
-        {tracePaths(drawingImage(stroke ?? drawing)).map(path => (
-          <KeptPath key={path.fill} {...path} />
-        ))}
+        {pathsOf(drawingImage(drawing))}
+        <Stroke board={board} />
         {GRIDS.map(lines => (
-          <KeptPath
+          <Path
             key={lines}
             d={lines}
             fill="none"
@@ -52,7 +66,7 @@ export default function BoardCells({ board, size }: Props) {
           />
         ))}
         {isMirrored && (
-          <KeptPath
+          <Path
             d={MIRROR_LINE}
             stroke={colors.danger}
             strokeWidth={2 * point}

@@ -49,7 +49,7 @@ export default memo(function BoardPalette({ board }: { board: Board }) {
             color={BOARD_COLORS[index] ?? null}
             label={t(`board.${name}`)}
             isChosen={index === chosen}
-            onPress={() => board.chooseColor(index)}
+            onChoose={() => board.chooseColor(index)}
           />
         ))}
       </View>

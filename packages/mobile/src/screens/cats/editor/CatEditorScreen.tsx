@@ -11,7 +11,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { ownCats } from '../../../db/selectors';
 import { useAction } from '../../../hooks/useAction';
 import type { ScreenProps } from '../../../navigation/types';
-import { catFormSchema, fieldsOf, type CatFields } from './catForm';
+import { AS_EDIT, catFormSchema, fieldsOf, type CatFields } from './catForm';
 import CatPreview from './CatPreview';
 import EditorPanels, { type EditorTab } from './EditorPanels';
 
@@ -34,7 +34,7 @@ export default function CatEditorScreen({
   useEffect(() => {
     if (!drawn) return;
     setValue('png', drawn.png);
-    setValue('drawing', drawn.drawing, { shouldDirty: true });
+    setValue('drawing', drawn.drawing, AS_EDIT);
     setTab('basics');
   }, [drawn, setValue]);
 

@@ -1,6 +1,5 @@
 // The colours of the cat's fur and of each eye.
 
-import type { CatLook } from '@pawchime/shared/cats/look';
 import { PATTERNS } from '@pawchime/shared/cats/patterns';
 import { COAT_SWATCHES, EYE_SWATCHES } from '@pawchime/shared/cats/swatches';
 import { useTranslation } from 'react-i18next';
@@ -8,71 +7,32 @@ import AppText from '../../../components/AppText';
 import { useCatField } from './catForm';
 import PartColorPicker, { type Part } from './PartColorPicker';
 
-const SLOTS = [0, 1, 2] as const;
+const FUR = ([0, 1, 2] as const).map((slot): Part => ({
+  name: `cats.color_${slot}`,
+  fields: [`colors.${slot}`, `pickedColors.${slot}`],
+}));
 
-function FurColors() {
-  const { t } = useTranslation();
-  const [patternId] = useCatField('patternId');
-  const [colors, setColors] = useCatField('colors');
-  const [picked, setPicked] = useCatField('pickedColors');
-  const parts = SLOTS.slice(0, PATTERNS[patternId].colorCount).map(
-    (slot): Part => ({
-      name: t(`cats.color_${slot}`),
-      color: colors[slot],
-      paint(color) {
-        const next: CatLook['colors'] = [...colors];
-        next[slot] = color;
-        setColors(next);
-        setPicked(picked.map((old, index) => (index === slot ? color : old)));
-      },
-    })
-  );
-  return (
-    <PartColorPicker
-      title={t('cats.fur')}
-      parts={parts}
-      swatches={COAT_SWATCHES}
-    />
-  );
-}
-
-function EyeColors() {
-  const { t } = useTranslation();
-  const [markings, setMarkings] = useCatField('markings');
-  const { leftEye, rightEye } = markings;
-  const parts: Part[] = [
-    {
-      name: t('cats.bothEyes'),
-      color: leftEye === rightEye ? leftEye : null,
-      paint: color =>
-        setMarkings({ ...markings, leftEye: color, rightEye: color }),
-    },
-    {
-      name: t('cats.leftEye'),
-      color: leftEye,
-      paint: color => setMarkings({ ...markings, leftEye: color }),
-    },
-    {
-      name: t('cats.rightEye'),
-      color: rightEye,
-      paint: color => setMarkings({ ...markings, rightEye: color }),
-    },
-  ];
-  return (
-    <PartColorPicker
-      title={t('cats.eyes')}
-      parts={parts}
-      swatches={EYE_SWATCHES}
-    />
-  );
-}
+const EYES: Part[] = [
+  { name: 'cats.bothEyes', fields: ['markings.leftEye', 'markings.rightEye'] },
+  { name: 'cats.leftEye', fields: ['markings.leftEye'] },
+  { name: 'cats.rightEye', fields: ['markings.rightEye'] },
+];
 
 export default function ColorsPanel() {
   const { t } = useTranslation();
+  const [patternId] = useCatField('patternId');
   return (
     <>
-      <FurColors />
-      <EyeColors />
+      <PartColorPicker
+        title={t('cats.fur')}
+        parts={FUR.slice(0, PATTERNS[patternId].colorCount)}
+        swatches={COAT_SWATCHES}
+      />
+      <PartColorPicker
+        title={t('cats.eyes')}
+        parts={EYES}
+        swatches={EYE_SWATCHES}
+      />
       <AppText variant="small" color="muted">
         {t('cats.sides')}
       </AppText>

@@ -10,7 +10,7 @@ import {
   visibleLength,
 } from '@pawchime/shared/text/length';
 import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -19,7 +19,7 @@ import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
 import { useStore } from '../../../hooks/useStore';
 import { RADIUS, SPACE } from '../../../theme/theme';
-import type { CatFields } from './catForm';
+import { useCatField, type CatFields } from './catForm';
 
 const COUNTED_FROM = 0.8 * MAX_DESCRIPTION_LENGTH;
 
@@ -33,8 +33,8 @@ export default function DescriptionField({ name, children }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const language = useStore(state => state.settings.language);
-  const { control, setValue } = useFormContext<CatFields>();
-  const text = useWatch({ control, name });
+  const { control } = useFormContext<CatFields>();
+  const [text, setText] = useCatField(name);
   const length = visibleLength(text);
   const phrases = suggestionsFor(name, language, text);
 
@@ -65,9 +65,7 @@ export default function DescriptionField({ name, children }: Props) {
               key={phrase}
               label={phrase}
               accessibilityHint={t('personality.phraseHint')}
-              onPress={() =>
-                setValue(name, withPhrase(text, phrase), { shouldDirty: true })
-              }
+              onPress={() => setText(withPhrase(text, phrase))}
               style={[styles.phrase, { borderColor: colors.muted }]}
             >
               <AppText variant="small" color="muted">

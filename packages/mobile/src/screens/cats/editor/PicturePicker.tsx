@@ -1,13 +1,43 @@
 // Choices shown as pictures of the very cat that is being made.
 
+import { catClip } from '@pawchime/shared/cats/catClip';
 import type { CatAppearance } from '@pawchime/shared/cats/look';
+import type { PixelImage } from '@pawchime/shared/pixels/image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../components/AppText';
-import CatSprite from '../../../components/CatSprite';
+import PixelArt from '../../../components/PixelArt';
 import Section from '../../../components/Section';
-import Touchable from '../../../components/Touchable';
-import { useTheme } from '../../../context/ThemeContext';
-import { RADIUS, SPACE } from '../../../theme/theme';
+import { SPACE } from '../../../theme/theme';
+import Option from './Option';
+
+interface TileProps {
+  choice: string;
+  name: string;
+  picture: PixelImage | undefined;
+  isChosen: boolean;
+  onChoose(choice: string): void;
+}
+
+const Tile = memo(function Tile({
+  choice,
+  name,
+  picture,
+  isChosen,
+  onChoose,
+}: TileProps) {
+  return (
+    <View style={styles.cell}>
+      <Option
+        label={name}
+        isChosen={isChosen}
+        onPress={() => onChoose(choice)}
+        style={styles.tile}
+      >
+        {picture && <PixelArt image={picture} scale={2} />}
+      </Option>
+    </View>
+  );
+});
 
 interface Props<Value> {
   title: string;
@@ -16,6 +46,7 @@ interface Props<Value> {
   /** The cat as it would look with this choice. */
   catWith(choice: Value): CatAppearance;
   value: Value;
+  /** Keep it the same function, so that only the tiles that change render. */
   onChange(value: Value): void;
 }
 
@@ -27,33 +58,18 @@ export default function PicturePicker<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
-  const { colors } = useTheme();
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
         {choices.map(choice => (
-          <View key={choice} style={styles.cell}>
-            <Touchable
-              role="radio"
-              label={nameOf(choice)}
-              aria-checked={choice === value}
-              onPress={() => onChange(choice)}
-              style={[
-                styles.tile,
-                choice === value
-                  ? {
-                      backgroundColor: colors.progressTrack,
-                      borderColor: colors.progress,
-                    }
-                  : { backgroundColor: colors.card, borderColor: colors.inset },
-              ]}
-            >
-              <CatSprite cat={catWith(choice)} scale={2} />
-              <AppText variant="small" centered>
-                {nameOf(choice)}
-              </AppText>
-            </Touchable>
-          </View>
+          <Tile
+            key={choice}
+            choice={choice}
+            name={nameOf(choice)}
+            picture={catClip(catWith(choice), 'sit').frames[0]}
+            isChosen={choice === value}
+            onChoose={onChange}
+          />
         ))}
       </View>
     </Section>
@@ -63,12 +79,5 @@ export default function PicturePicker<Value extends string>({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   cell: { width: '33.3%', padding: SPACE.xs },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: SPACE.xs,
-    padding: SPACE.xs,
-    borderWidth: 2,
-    borderRadius: RADIUS.l,
-  },
+  tile: { flexGrow: 1 },
 });

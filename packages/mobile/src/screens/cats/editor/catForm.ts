@@ -4,7 +4,13 @@ import { pickedColorsOf } from '@pawchime/shared/cats/coatColors';
 import type { CatAppearance } from '@pawchime/shared/cats/look';
 import { DEFAULT_LOOK } from '@pawchime/shared/cats/swatches';
 import { NO_CORRECTIONS } from '@pawchime/shared/personality/corrections';
-import { useController, useWatch, type FieldPath } from 'react-hook-form';
+import { useCallback } from 'react';
+import {
+  useFormContext,
+  useWatch,
+  type FieldPath,
+  type FieldPathValue,
+} from 'react-hook-form';
 import { z } from 'zod';
 import type { Cat } from '../../../db/schema/cats';
 import { catDesignSchema } from '../../../services/cats/catDesign';
@@ -15,6 +21,8 @@ export const catFormSchema = catDesignSchema.extend({
 });
 
 export type CatFields = z.infer<typeof catFormSchema>;
+
+export const AS_EDIT = { shouldDirty: true };
 
 export function fieldsOf(cat: Cat | undefined): CatFields {
   const look = cat ?? DEFAULT_LOOK;
@@ -36,9 +44,12 @@ export function fieldsOf(cat: Cat | undefined): CatFields {
 
 /** One field's value and its setter, like `useState`. */
 export function useCatField<Name extends FieldPath<CatFields>>(name: Name) {
-  const { value, onChange } = useController<CatFields, Name>({ name }).field;
-  const setValue: (next: typeof value) => void = onChange;
-  return [value, setValue] as const;
+  const { control, setValue } = useFormContext<CatFields>();
+  const change = useCallback(
+    (next: FieldPathValue<CatFields, Name>) => setValue(name, next, AS_EDIT),
+    [name, setValue]
+  );
+  return [useWatch({ control, name }), change] as const;
 }
 
 function appearanceOf(fields: CatFields): CatAppearance {

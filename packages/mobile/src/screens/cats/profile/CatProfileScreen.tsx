@@ -43,17 +43,22 @@ export default function CatProfileScreen({
   });
 
   if (!cat || !room) return null;
+  // A visitor has a page too, but is someone else's to change.
+  const isOwn = cat.origin !== 'visitor';
   return (
     <Screen
       title={cat.name}
       headerEnd={
-        <IconButton
-          icon="pencil"
-          label={t('cats.edit')}
-          onPress={() => navigation.navigate('CatEditor', { catId })}
-        />
+        isOwn && (
+          <IconButton
+            icon="pencil"
+            label={t('cats.edit')}
+            onPress={() => navigation.navigate('CatEditor', { catId })}
+          />
+        )
       }
       footer={
+        isOwn &&
         !isCompanion &&
         !isAway(cat) && (
           <Button
@@ -66,16 +71,18 @@ export default function CatProfileScreen({
     >
       <SillPortrait cat={cat} room={room} />
       <CatStatus cat={cat} isCompanion={isCompanion} />
-      <CatCharacter cat={cat} />
+      {isOwn && <CatCharacter cat={cat} />}
       <CatDay key={catId} cat={cat} />
-      <RowList>
-        <Row
-          icon="trash"
-          title={t('cats.delete')}
-          isDestructive
-          onPress={() => setIsDeleting(true)}
-        />
-      </RowList>
+      {isOwn && (
+        <RowList>
+          <Row
+            icon="trash"
+            title={t('cats.delete')}
+            isDestructive
+            onPress={() => setIsDeleting(true)}
+          />
+        </RowList>
+      )}
 
       {isDeleting && (
         <ConfirmDialog
