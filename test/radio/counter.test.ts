@@ -108,6 +108,21 @@ test('a restart reconnects quietly, and takes in what was counted meanwhile', as
   expect(noticesOf(phone)).toEqual([]);
 });
 
+test('when even a pending attempt fails, it tries again after a pause', async () => {
+  const phone = await walkWithCounter();
+  const { air, counter } = phone.radio;
+  const { connect } = air;
+  air.connect = jest.fn((id, _mode, ...rest) => connect(id, 'now', ...rest));
+  counter.change({ isOn: false });
+  await settleRadio(phone);
+  expect(air.connect).toHaveBeenCalledTimes(1);
+
+  counter.switchOn();
+  await phone.wait(15 * SECOND);
+  await settleRadio(phone);
+  expect(phone.services.devices.status.get()).toBe('connected');
+});
+
 test('heartbeats commit nothing, yet a jump after them is still a glitch', async () => {
   const phone = await walkWithCounter();
   const beat = async (count: number) => {

@@ -108,6 +108,20 @@ test('a peer that never answers does not hold up the next', async () => {
   leave();
 });
 
+test('a failing scan is shown until a round succeeds', async () => {
+  const phone = await startNearbyPhone();
+  const failing = jest
+    .spyOn(phone.radio.air, 'scan')
+    .mockImplementation((_service, _onSighting, onFailure) =>
+      phone.clock.after(1, onFailure)
+    );
+  await phone.wait(MINUTE);
+  expect(phone.services.nearby.canScan.get()).toBe(false);
+  failing.mockRestore();
+  await phone.wait(MINUTE);
+  expect(phone.services.nearby.canScan.get()).toBe(true);
+});
+
 test('a fourth visitor is refused', async () => {
   const phone = await startNearbyPhone();
   for (let count = 0; count < 4; count++)

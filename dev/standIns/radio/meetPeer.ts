@@ -1,5 +1,9 @@
 // Brings a pretend person near, with the roll left to chance or forced.
 
+import {
+  FULL_FAMILIARITY,
+  isFriend,
+} from '@pawchime/shared/encounters/friendship';
 import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
 import {
   mayVisit,
@@ -60,17 +64,16 @@ export async function meetPeer(phone: Phone, roll: Roll): Promise<string> {
 
 /** Makes a friend of the next street cat, who moves in. */
 export async function befriendStreetCat({ services }: Phone): Promise<void> {
-  const { streetCats } = services.store.get();
-  const kind = STREET_CATS.find(({ id }) => streetCats[id]?.state !== 'home');
-  if (!kind) throw new Error('Every street cat lives here already.');
-  const { id } = kind;
-  await services.store.update(draft => {
-    draft.streetCats[id] = {
+  const kindId = await services.store.update(({ streetCats }) => {
+    const id = STREET_CATS.find(kind => !isFriend(streetCats[kind.id]))?.id;
+    if (!id) throw new Error('Every street cat is a friend already.');
+    streetCats[id] = {
       id,
-      familiarity: 100,
+      familiarity: FULL_FAMILIARITY,
       state: 'friend',
       metCount: 3,
     };
+    return id;
   });
-  await services.encounters.inviteBack(id);
+  await services.encounters.inviteBack(kindId);
 }

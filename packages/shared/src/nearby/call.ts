@@ -9,7 +9,7 @@ import type { Message } from './messages';
 /** Enough for a greeting and a cat each way. */
 const MAX_EXCHANGES = 6;
 
-export interface Mailbox {
+interface Mailbox {
   packetBytes: number;
   write(bytes: Uint8Array): Promise<void>;
   read(): Promise<Uint8Array>;

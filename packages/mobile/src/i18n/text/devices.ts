@@ -6,7 +6,7 @@ export default defineText({
   en: {
     introTitle: 'Built a step counter?',
     introBody:
-      'Pair a home-made ESP32 counter and its steps will ring your alarms. Switch it on and keep it close.',
+      'Switch on your home-made ESP32 counter and pair it here. Its steps will then ring your alarms.',
     scan: 'Scan for counters',
     stopScan: 'Stop scanning',
     scanning: 'Scanning…',
@@ -28,7 +28,7 @@ export default defineText({
     percent: '{{value}}%',
     noGauge: 'Not reported',
     lastSync: 'Last sync',
-    lastCount: 'Its own count',
+    lastCount: 'Its reading',
     notYet: 'Not yet',
     source: 'Count steps with',
     phone: 'Phone',
@@ -140,7 +140,7 @@ export default defineText({
   ja: {
     introTitle: '自作の歩数計をつなぐ',
     introBody:
-      'ESP32でつくった歩数計を登録すると、その歩数でアラームが鳴ります。電源を入れて、近くに置いてください。',
+      'ESP32の歩数計の電源を入れて登録すると、その歩数でアラームが鳴るようになります。',
     scan: '歩数計をさがす',
     stopScan: 'さがすのをやめる',
     scanning: 'さがしています…',
@@ -154,9 +154,9 @@ export default defineText({
     unreadable: 'データを読めません',
     disconnected: '未接続',
     unreadableBody:
-      '歩数計から読めないデータが届いたため、無視しました。続く場合は、歩数計のファームウェアを確認してください。',
+      '読めないデータが届いたため、無視しました。続く場合はファームウェアを確認してください。',
     disconnectedBody:
-      '歩数計の電源が切れているか、離れすぎています。戻ってくれば自動でつながります。',
+      '電源が切れているか、離れすぎています。近くに戻れば自動でつながります。',
     reconnect: '今すぐ再接続',
     battery: 'バッテリー',
     percent: '{{value}}%',

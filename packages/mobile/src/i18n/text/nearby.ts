@@ -5,7 +5,7 @@ import { defineText } from '../defineText';
 export default defineText({
   en: {
     intro:
-      'Pass another Pawchime walker, and now and then a street cat friend follows them home for a day.',
+      'Pass another Pawchime walker, and one of your street cats may follow them home for a day.',
     switch: 'Meet people nearby',
     privacy:
       'Only your nickname and a visiting cat’s picture are sent. Anyone in Bluetooth range could read them.',
@@ -94,12 +94,12 @@ export default defineText({
   },
   ja: {
     intro:
-      'Pawchimeを使う人とすれちがうと、なかよしの街猫がときどきついていって、1日おじゃまします。',
+      'Pawchimeを使う人とすれちがうと、街猫がときどき1日だけついていきます。',
     switch: '近くの人とすれちがう',
     privacy:
       '送るのはニックネームと、おでかけする猫の絵だけです。Bluetoothの届く範囲ではだれでも読み取れます。',
     nickname: 'ニックネーム',
-    nicknameHint: '知らない人にも見えるので、本名は避けましょう。',
+    nicknameHint: 'だれにでも見えます。本名は避けましょう。',
     near: 'いま近くにいる人',
     nobody: 'まだだれもいません',
     nobodyBody:

@@ -14,7 +14,6 @@ type SearchStatus = 'idle' | 'scanning' | 'finished' | 'failed';
 export function createCounterSearch(core: Core) {
   const status = createSignal<SearchStatus>('idle');
   const found = createSignal<Sighting[]>([]);
-  let cancelEnd: Stop | undefined;
 
   function sight(sighting: Sighting): void {
     const known = found.get();
@@ -25,17 +24,21 @@ export function createCounterSearch(core: Core) {
       found.set(known.with(index, sighting));
   }
 
+  function scan(service: string): Stop {
+    const stops = [
+      core.platform.radio.scan(service, sight, () => status.set('failed')),
+      core.clock.after(SEARCH_MS, () => status.set('finished')),
+    ];
+    return () => stops.forEach(stop => stop());
+  }
+
   const review = keepRadioTask(
     core,
     () => (status.get() === 'scanning' ? COUNTER_STEPS.service : null),
-    service =>
-      core.platform.radio.scan(service, sight, () => status.set('failed'))
+    scan
   );
   status.subscribe(now => {
-    cancelEnd?.();
     if (now !== 'finished') found.set([]);
-    if (now === 'scanning')
-      cancelEnd = core.clock.after(SEARCH_MS, () => status.set('finished'));
     review();
   });
 
