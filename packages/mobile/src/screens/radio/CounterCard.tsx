@@ -9,6 +9,7 @@ import RowList from '../../components/RowList';
 import { useServices } from '../../context/ServicesContext';
 import type { Device } from '../../db/schema/radio';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
 import { useSignal } from '../../hooks/useStore';
 
 function batteryIcon(percent: number | null): IconName {
@@ -26,6 +27,11 @@ export default function CounterCard({ counter }: { counter: Device }) {
     at: counter.lastSyncAt,
     count: counter.lastCount,
   };
+  const today = format.date(useNow());
+  const when = (instant: number) =>
+    format.date(instant) === today
+      ? format.time(instant)
+      : format.date(instant);
 
   return (
     <RowList>
@@ -49,7 +55,7 @@ export default function CounterCard({ counter }: { counter: Device }) {
       <Row
         icon="clock"
         title={t('devices.lastSync')}
-        value={at === null ? t('devices.notYet') : format.dateTime(at)}
+        value={at === null ? t('devices.notYet') : when(at)}
       />
       <Row
         icon="paw"
