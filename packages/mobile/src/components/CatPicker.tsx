@@ -8,6 +8,7 @@ import type { Cat } from '../db/schema/cats';
 import { RADIUS, SPACE } from '../theme/theme';
 import AppText from './AppText';
 import CatSprite from './CatSprite';
+import DeferredCat from './DeferredCat';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -48,7 +49,9 @@ export default function CatPicker({
             },
           ]}
         >
-          <CatSprite cat={cat} scale={2} />
+          <DeferredCat scale={2}>
+            <CatSprite cat={cat} scale={2} />
+          </DeferredCat>
           <AppText variant="label" centered numberOfLines={2}>
             {cat.name}
           </AppText>

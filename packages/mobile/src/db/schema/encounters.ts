@@ -1,7 +1,7 @@
 // Street cats, the meetings that wait for an answer, and souvenirs.
 
 import { FRIENDSHIP_STATES } from '@pawchime/shared/encounters/friendship';
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { flag, onlyRow, whole } from '../columns';
 import { rooms } from './rooms';
 import { walks } from './walking';
@@ -36,16 +36,21 @@ export const meetings = sqliteTable('meetings', {
   isPetted: flag(),
 });
 
-export const souvenirs = sqliteTable('souvenirs', {
-  id: text().primaryKey(),
-  typeId: text().notNull(),
-  foundAt: whole(),
-  walkId: text()
-    .notNull()
-    .references(() => walks.id),
-  /** The room whose floor it lies on; null on the shelf. */
-  roomId: text().references(() => rooms.id),
-});
+export const souvenirs = sqliteTable(
+  'souvenirs',
+  {
+    id: text().primaryKey(),
+    typeId: text().notNull(),
+    foundAt: whole(),
+    walkId: text()
+      .notNull()
+      .references(() => walks.id),
+    /** The room whose floor it lies on; null on the shelf. */
+    roomId: text().references(() => rooms.id),
+  },
+  // Without it, dropping the walks scans every souvenir once for each walk.
+  table => [index('souvenirsByWalk').on(table.walkId)]
+);
 
 export type Meeting = typeof meetings.$inferSelect;
 export type FoundSouvenir = typeof souvenirs.$inferSelect;

@@ -8,6 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../components/AppText';
+import DeferredCat from '../../components/DeferredCat';
 import MeterBar from '../../components/MeterBar';
 import PixelArt from '../../components/PixelArt';
 import Touchable from '../../components/Touchable';
@@ -47,7 +48,9 @@ function Slot({ kind }: { kind: StreetCatKind }) {
       ]}
     >
       <PixelArt image={RARITY_BADGES[kind.rarity]} scale={1} />
-      <StreetCatPortrait kind={kind} isMet={Boolean(progress)} scale={2} />
+      <DeferredCat scale={2}>
+        <StreetCatPortrait kind={kind} isMet={Boolean(progress)} scale={2} />
+      </DeferredCat>
       <AppText variant="label" color={progress ? 'text' : 'muted'} centered>
         {progress ? name : t('street.unknownName')}
       </AppText>
