@@ -51,6 +51,7 @@ CREATE TABLE `souvenirs` (
 	FOREIGN KEY (`roomId`) REFERENCES `rooms`(`id`) ON UPDATE no action ON DELETE no action
 );
 
+CREATE INDEX `souvenirsByWalk` ON `souvenirs` (`walkId`);
 CREATE TABLE `streetCats` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`familiarity` integer NOT NULL,
