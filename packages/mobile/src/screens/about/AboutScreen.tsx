@@ -9,7 +9,7 @@ import CatSprite from '../../components/CatSprite';
 import Row from '../../components/Row';
 import RowList from '../../components/RowList';
 import Screen from '../../components/Screen';
-import { MASCOT } from '../../config/mascot';
+import { APP_NAME, MASCOT } from '../../config/mascot';
 
 const PROMISES = [
   ['local', 'smartphone'],
@@ -24,7 +24,7 @@ export default function AboutScreen() {
     <Screen title={t('settings.about')}>
       <View style={styles.badge}>
         <CatSprite cat={MASCOT} animation="sit" scale={3} />
-        <AppText variant="title">{app.expo.name}</AppText>
+        <AppText variant="title">{APP_NAME}</AppText>
         <AppText variant="small" color="muted">
           {t('about.version', { version: app.expo.version })}
         </AppText>
