@@ -158,6 +158,7 @@ module.exports = config =>
       {
         bundleIdentifier: `${config.ios?.bundleIdentifier}.widgets`,
         groupIdentifier: `group.${config.ios?.bundleIdentifier}`,
+        frequentUpdates: true,
         widgets: [IOS_WIDGET],
       },
     ],

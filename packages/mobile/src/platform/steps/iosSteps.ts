@@ -59,7 +59,7 @@ export function createIosSteps(
   native.addListener('onSteps', steps => void inTurn(catchUp, steps));
 
   return {
-    start: (onReading, { countedUntil }) =>
+    start: (onReading, countedUntil) =>
       inTurn(async () => {
         const now = clock.now();
         const from = Math.min(countedUntil ?? now, now);

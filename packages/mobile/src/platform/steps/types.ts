@@ -2,20 +2,13 @@
 
 import type { StepReading } from '@pawchime/shared/walking/gauge';
 
-/** For a phone that keeps a history of steps in place of a running counter. */
-export interface CatchUp {
-  /** The time of the last saved reading; null to count from now. */
-  countedUntil: number | null;
-  /** The last instant of each local day since then. Emit a reading for each. */
-  dayEnds: number[];
-}
-
 export interface StepSource {
+  /** A phone that keeps a history catches up from `countedUntil`, or from now. */
   start(
     onReading: (reading: StepReading) => void,
-    catchUp: CatchUp
+    countedUntil: number | null
   ): Promise<void>;
   stop(): Promise<void>;
   /** Resolves once the steps taken so far have been emitted. */
-  flush(dayEnds: number[]): Promise<void>;
+  flush(): Promise<void>;
 }

@@ -1,7 +1,6 @@
 // Runs the phone's step counter while motion is allowed, lets the external
 // counter in when it is the chosen source, and says when that one drops out.
 
-import { DAY, nextMidnight } from '@pawchime/shared/time/localTime';
 import type { StepReading } from '@pawchime/shared/walking/gauge';
 import {
   leadingSource,
@@ -11,25 +10,11 @@ import type { State } from '../../db/state';
 import type { Core } from '../core/core';
 import type { OdometerService } from './odometerService';
 
-// An iPhone keeps seven days of steps.
-const HISTORY_MS = 7 * DAY;
-
 export function createSourceService(
   core: Core & { odometer: OdometerService }
 ) {
   const { store, clock, permissions, platform, odometer, run, t } = core;
   let isListening = false;
-
-  const countedUntil = () => store.get().odometer.sources.phone?.at ?? null;
-
-  function dayEnds(): number[] {
-    const now = clock.now();
-    const ends = [];
-    let midnight = Math.max(countedUntil() ?? now, now - HISTORY_MS) + 1;
-    while ((midnight = nextMidnight(midnight, clock.timeZone())) <= now)
-      ends.push(midnight - 1);
-    return ends;
-  }
 
   async function listen(wanted: boolean): Promise<void> {
     if (wanted === isListening) return;
@@ -37,15 +22,12 @@ export function createSourceService(
     if (!wanted) return platform.steps.stop();
     await platform.steps.start(
       reading => run(odometer.take({ from: 'phone', ...reading })),
-      {
-        countedUntil: countedUntil(),
-        dayEnds: dayEnds(),
-      }
+      store.get().odometer.sources.phone?.at ?? null
     );
   }
 
   async function takeInPendingSteps(): Promise<void> {
-    if (isListening) await platform.steps.flush(dayEnds());
+    if (isListening) await platform.steps.flush();
     await odometer.save();
   }
 
