@@ -9,7 +9,7 @@ import { footprint, type Placement } from '../layout';
 import { BACKGROUNDS } from './backgrounds';
 import { litFurniture } from './lighting';
 import { roomLight, type Lamp } from './roomLight';
-import { alphaOf, withAlpha } from './tones';
+import { alphaOf, TONES, withAlpha } from './tones';
 
 export interface Lighting {
   backgroundId: BackgroundId;
@@ -42,7 +42,14 @@ function litRug(
   const lit = { ...rug, pixels: rug.pixels.slice() };
   const bounds = { x, y, width: rug.width, height: rug.height };
   const { window } = BACKGROUNDS[backgroundId];
-  roomLight({ bounds, ambience, window, fixtures: [], lights }).applyTo(lit);
+  roomLight({
+    bounds,
+    ambience,
+    window,
+    fixtures: [],
+    lights,
+    sunTone: TONES.sunOnCloth,
+  }).applyTo(lit);
   // Lighting leaves every pixel opaque, the rug's shadow too.
   const pixels = lit.pixels.map((color, index) =>
     withAlpha(color, alphaOf(rug.pixels[index] ?? color))

@@ -23,6 +23,8 @@ interface Room {
   window: WindowStyle;
   fixtures: readonly Pool[];
   lights: readonly Lamp[];
+  /** In place of the sun's tones, which suit only a floor's warm colours. */
+  sunTone?: Tone;
 }
 
 type Bars = Pick<WindowStyle, 'uprights' | 'rails'>;
@@ -122,8 +124,8 @@ export function roomLight(room: Room): LightMap {
   if (sunStep !== null) {
     const tone = light === 'day' ? TONES.sunlight : TONES.lowSunlight;
     const fringe = light === 'day' ? TONES.sunFringe : TONES.lampCore;
-    lightBeam(map, sunbeam(sunStep), bars, fringe, 1);
-    lightBeam(map, sunbeam(sunStep), bars, tone);
+    lightBeam(map, sunbeam(sunStep), bars, room.sunTone ?? fringe, 1);
+    lightBeam(map, sunbeam(sunStep), bars, room.sunTone ?? tone);
   }
   return map;
 }

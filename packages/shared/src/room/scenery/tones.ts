@@ -80,6 +80,7 @@ export const TONES = {
   hot: filterTone(1.05, 1, 0.9),
   sunlight: rampTone('#402820 #94684a #dcb078 #fbe8b4 #fffbe6', 0.4),
   lowSunlight: rampTone('#301820 #784a3c #c08862 #f4c490 #ffecc4', 0.34),
+  sunOnCloth: rampTone('#30302c #7c7a6c #c4bca0 #f8ecc4 #fffbe6', 0.9),
   sunFringe: rampTone('#301810 #80502e #c88c54 #f6c67e #ffeab8', 0.5),
   moonlight: rampTone('#1c1c38 #30345e #484e88 #6670b0 #949ed4', 0.2),
   nightGlow: rampTone('#120e24 #252042 #363162 #544f90 #7c76b4', 0.32),

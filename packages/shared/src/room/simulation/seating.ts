@@ -1,7 +1,10 @@
 // Who holds which seat in one layout, and how crowded each cell of floor is.
 
 import type { Point } from '../../pixels/image';
+import { furnitureKind } from '../furniture/catalog';
+import { drawingOf } from '../furniture/drawings/drawingOf';
 import type { PlacedItem } from '../furniture/types';
+import { footprint } from '../layout';
 import { cellAt, CELLS, cellUnder, type Cell } from './cells';
 import { Floor } from './floor';
 import { floorSeat, reachableSeats, slotKey, type Seat } from './seats';
@@ -12,7 +15,9 @@ export const OVERLAP = { same: 8, beside: 4, inLine: 3, corner: 2 } as const;
 // Costs are in pixels: how much further a cat would walk to avoid the cell.
 const COST_PER_OVERLAP = 20;
 const COST_IN_THE_WAY = 70;
-const COST_BEHIND_FURNITURE = 45;
+const COST_OUT_OF_SIGHT = 120;
+
+const RESTING_CAT_HEIGHT = 22;
 
 /** For each cell, the cells that a cat in it covers. */
 const COVERED = CELLS.map(({ column, row }) =>
@@ -32,6 +37,22 @@ function cellOf(seat: Seat): Cell | undefined {
   return cellUnder(seat.point.x, seat.point.y);
 }
 
+/** How much of a cat resting in the cell is behind furniture, from 0 to 1. */
+function hiddenShare({ point }: Cell, items: readonly PlacedItem[]): number {
+  const hiddenRows = items.map(item => {
+    const { left, right, bottom } = footprint(item);
+    const isInFront =
+      furnitureKind(item.catalogId).layer === 'floor' &&
+      left < point.x &&
+      point.x < right &&
+      point.y < bottom;
+    return isInFront
+      ? drawingOf(item.catalogId).height - (bottom - point.y)
+      : 0;
+  });
+  return Math.min(1, Math.max(0, ...hiddenRows) / RESTING_CAT_HEIGHT);
+}
+
 export class Seating {
   readonly floor: Floor;
   /** On the sill and on, inside or beside furniture. */
@@ -49,7 +70,11 @@ export class Seating {
     this.servingCells = new Set(
       this.seats.filter(seat => seat.place === 'floor').map(cellOf)
     );
-    this.layoutCosts = CELLS.map(cell => this.layoutCost(cell));
+    this.layoutCosts = CELLS.map(
+      cell =>
+        hiddenShare(cell, items) * COST_OUT_OF_SIGHT +
+        (this.servingCells.has(cell) ? COST_IN_THE_WAY : 0)
+    );
   }
 
   seatOf(catId: string): Seat | undefined {
@@ -126,17 +151,6 @@ export class Seating {
     return point
       ? floorSeat(point, slotKey(cell, slot))
       : floorSeat(cell.point);
-  }
-
-  private layoutCost(cell: Cell): number {
-    const rowsToFurniture = [1, 2].find(rows => {
-      const inFront = cellAt(cell.column, cell.row + rows);
-      return inFront && !this.floor.has(inFront);
-    });
-    return (
-      (rowsToFurniture ? COST_BEHIND_FURNITURE / rowsToFurniture ** 2 : 0) +
-      (this.servingCells.has(cell) ? COST_IN_THE_WAY : 0)
-    );
   }
 
   private addCrowding(seat: Seat, sign: 1 | -1): void {
