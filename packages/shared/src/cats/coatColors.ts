@@ -4,7 +4,7 @@ import type { CatLook, PatternId } from './look';
 import { PATTERNS } from './patterns';
 
 /** For each of a coat's colours, the user's pick, or null if there is none. */
-export type PickedColors = readonly (string | null)[];
+type PickedColors = readonly (string | null)[];
 
 export function pickedColorsOf({ patternId, colors }: CatLook) {
   const usual = PATTERNS[patternId].defaultColors;

@@ -32,7 +32,7 @@ export default defineText({
     today: 'Today',
     diary_smallHours: 'Passed the small hours {{doings}}.',
     diary_morning: 'Began the morning {{doings}}.',
-    diary_day: 'Was spotted later on {{doings}}.',
+    diary_day: 'Was later spotted {{doings}}.',
     diary_evening: 'The evening found them {{doings}}.',
     diary_night: 'Rounded off the day {{doings}}.',
     diaryThen: ', then ',

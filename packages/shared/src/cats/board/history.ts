@@ -2,7 +2,7 @@
 
 export const MAX_UNDO_STEPS = 500;
 
-export interface History {
+interface History {
   past: readonly string[];
   drawing: string;
   future: readonly string[];

@@ -3,7 +3,7 @@
 import type { Point } from '../../pixels/image';
 import { CAT_SIZE } from '../look';
 
-export interface Brush {
+interface Brush {
   /** An index into the board's colours; null erases. */
   color: number | null;
   /** Paints the other half of the board as well. */

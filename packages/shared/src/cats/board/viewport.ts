@@ -5,7 +5,7 @@ import type { Point } from '../../pixels/image';
 import { CAT_SIZE } from '../look';
 import { clamp } from '../rig/grid';
 
-export interface Viewport extends Point {
+interface Viewport extends Point {
   /** The cells along each side. */
   span: number;
 }
