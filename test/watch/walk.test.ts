@@ -66,6 +66,20 @@ it('watch: picks a cat, feels three quarters and the arrival, and befriends a st
   expect(walker.buzzes('phone')).toEqual([]);
 });
 
+it('keeps a walk that the locked phone cannot follow, and says to open it', async () => {
+  const { phone, pocketPhone, press, glance, card } = await startWalker();
+  const { keep } = phone.pocket.adapter;
+  phone.pocket.adapter.keep = async duty => phone.isOpen.get() && keep(duty);
+  await pocketPhone();
+  await press('Start walk');
+  await phone.wait(MINUTE);
+  await glance();
+  expect(card().detail).toBe('Open on phone to count steps');
+  phone.isOpen.set(true);
+  await phone.settle();
+  expect(card()).toMatchObject({ id: 'walk', detail: '0 m' });
+});
+
 describe('alarms', () => {
   it('buzzes once when one reading crosses several quarters', async () => {
     const { arm, walk, buzzes } = await startWalker();

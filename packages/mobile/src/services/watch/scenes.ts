@@ -1,7 +1,7 @@
 // Builds and sends scenes: one in answer to each report, and otherwise only
 // when the watch would look or feel different.
 
-import { localTime, MINUTE } from '@pawchime/shared/time/localTime';
+import { localTime, MINUTE, SECOND } from '@pawchime/shared/time/localTime';
 import { stopsAt } from '@pawchime/shared/walking/pace';
 import { spriteOf, type Picture } from '@pawchime/shared/watch/pictures';
 import {
@@ -23,6 +23,7 @@ import type { Focus } from './focus';
 
 // The rest of a message is left for the longest card and one more sprite.
 const PIXEL_BYTES = MAX_MESSAGE_BYTES / 3;
+const TRACKING_BEGINS_WITHIN_MS = SECOND;
 
 export type SceneServices = Core & {
   odometer: OdometerService;
@@ -58,6 +59,7 @@ export function createScenes(
 
   function build(report?: Report, acknowledged: string[] = []): SilentScene {
     const state = store.get();
+    const walk = openWalk(state);
     const now = clock.now();
     const pictures = new Map<string, Picture>();
     const easel = {
@@ -66,7 +68,11 @@ export function createScenes(
       format: services.format(),
       today: localTime(now, clock.timeZone()).date,
       isMoving: now < stopsAt(odometer.pace.get()),
-      isTracking: pocket.isTracking.get(),
+      needsPhone:
+        walk !== undefined &&
+        now - walk.startAt > TRACKING_BEGINS_WITHIN_MS &&
+        !pocket.isTracking.get() &&
+        !platform.system.isOpen.get(),
       show(picture: Picture) {
         pictures.set(picture.id, picture);
         return picture.id;
@@ -83,7 +89,7 @@ export function createScenes(
       install: installOf(state),
       sentAt: now,
       language: state.settings.language,
-      isWalking: openWalk(state) !== undefined,
+      isWalking: walk !== undefined,
       card,
       acknowledged,
       spriteIds: [...pictures.keys()],

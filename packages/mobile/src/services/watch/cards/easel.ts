@@ -12,8 +12,8 @@ export interface Easel {
   /** The local date. */
   today: string;
   isMoving: boolean;
-  /** Whether the phone follows steps while it is locked. */
-  isTracking: boolean;
+  /** A walk is open, but the locked phone may not follow it. */
+  needsPhone: boolean;
   /** Lists the picture in the scene, and returns its sprite's id. */
   show(picture: Picture): string;
 }

@@ -56,13 +56,13 @@ function menuFor({ state, t, format }: Easel, alarm?: Alarm): WatchButton[] {
 }
 
 export function walkCard(easel: Easel): WatchCard {
-  const { state, t, format, today, isTracking } = easel;
+  const { state, t, format, today, needsPhone } = easel;
   const walk = openWalk(state);
   const alarm = followedAlarm(state);
   const { steps, cm } = walk ?? state.days[today] ?? { steps: 0, cm: 0 };
   const distance = format.distance(cm);
   const [detail, ...footnotes] = [
-    (walk || alarm) && !isTracking && t('watch.openToCount'),
+    needsPhone && t('watch.openToCount'),
     alarm &&
       t('alarms.toGo', {
         amount: format.amount(alarm.type, amountLeft(alarm, state.odometer)),
