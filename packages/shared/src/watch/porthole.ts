@@ -11,7 +11,7 @@ import {
 import { PALETTE } from '../pixels/palette';
 import { dot, ellipse, rect } from '../pixels/shapes';
 
-const PORTHOLE_SIZE = 44;
+export const PORTHOLE_SIZE = 44;
 
 const PAVEMENT_TOP = 32;
 const SLAB_WIDTH = 12;
