@@ -44,16 +44,16 @@ export async function startServices(platform: Platform) {
     devices: createDeviceService(base),
     nearby: createNearbyService(base),
     widget: createWidgetService(base),
+    backup: createBackupService(base),
   };
-  const watch = createWatchService(services);
-  const backup = createBackupService(services);
+  createWatchService(services);
 
   await core.lifecycle.start();
   platform.notifier.onResponse(response => {
     core.run(core.notifications.respond(response));
     return core.idle();
   });
-  return { ...services, watch, backup };
+  return services;
 }
 
 export type Services = Awaited<ReturnType<typeof startServices>>;

@@ -48,6 +48,8 @@ export function drawingImage(drawing: string): PixelImage {
 }
 
 function nearestCell(color: Color): string {
+  // By distance alone, gold eyes and ginger highlights would turn pink.
+  if (color === colorOf(amber[3])) return nearestCell(colorOf(amber[4]));
   const [red, green, blue] = channelsOf(color);
   const distances = BOARD.map(channelsOf).map(
     ([r, g, b]) =>

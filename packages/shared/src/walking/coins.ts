@@ -1,6 +1,6 @@
 // Fish coins, earned from the lifetime step count so that no remainder is lost.
 
-const STEPS_PER_COIN = 100;
+export const STEPS_PER_COIN = 100;
 
 export function coinsEarned(stepsBefore: number, stepsAfter: number): number {
   return (

@@ -16,6 +16,7 @@ import { SPACE } from '../../theme/theme';
 import AlarmCallouts from '../alarms/AlarmCallouts';
 import AlarmSection from '../alarms/AlarmSection';
 import WaitingMeetingsCard from '../collection/WaitingMeetingsCard';
+import PlayingTapeCallout from '../furnishing/tapes/PlayingTapeCallout';
 import HomeHero from './HomeHero';
 import RecentWalks from './RecentWalks';
 import TodayCard from './TodayCard';
@@ -43,6 +44,7 @@ export default function HomeScreen() {
         <View style={styles.content}>
           <TodayCard />
           <AlarmCallouts />
+          <PlayingTapeCallout />
           <AlarmSection />
           <WaitingMeetingsCard />
           <RecentWalks />

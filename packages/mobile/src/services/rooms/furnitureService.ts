@@ -2,13 +2,12 @@
 
 import { furnitureKind } from '@pawchime/shared/room/furniture/catalog';
 import { firstFreePlace } from '@pawchime/shared/room/layout';
+import { STEPS_PER_COIN } from '@pawchime/shared/walking/coins';
 import type { State } from '../../db/state';
 import type { Core } from '../core/core';
 import { Refusal } from '../core/refusal';
 import { itemsIn } from '../roomLife/roomContents';
 import { whyNotThere, type Cell } from './placing';
-
-const STEPS_PER_COIN = 100;
 
 /** Zero once there are enough coins. */
 export function stepsToAfford(
