@@ -143,6 +143,24 @@ describe('when tracking stops', () => {
     expect(phone.failing()).toEqual([]);
   });
 
+  test('a start refused before the boot broadcast recovers without opening the app', async () => {
+    const phone = await startAndroid();
+    await phone.arm(100);
+    // After a reboot, the widget can start JavaScript ahead of the broadcast.
+    phone.device.refusesService = true;
+    await phone.launch({ isOpen: false });
+    phone.device.emit('onWake');
+    await phone.settle();
+    expect(phone.posted('pocket')).toHaveLength(1);
+
+    phone.device.refusesService = false;
+    phone.device.emit('onWake');
+    await phone.settle();
+    expect(phone.device.service).toEqual(['steps']);
+    expect(phone.shade.shown.has('pocket')).toBe(false);
+    expect(phone.failing()).toEqual([]);
+  });
+
   // Android ends the process when a permission is taken away, then restarts the service.
   async function revokeMidWalk(permission: string) {
     const phone = await startAndroid();

@@ -40,6 +40,7 @@ export function createPocketService(
 
   async function catchUp(): Promise<void> {
     await core.permissions.refresh();
+    if (keeper.standing.get() === 'refused') keeper.askAgain();
     await core.sources.afterPendingSteps(() => {});
     liveStatus.updateWhenDue();
   }
