@@ -1,7 +1,7 @@
 // Walks as they look and feel on the wrist.
 
 import { streetCatKind } from '@pawchime/shared/encounters/streetCats/kinds';
-import { HOUR, MINUTE } from '@pawchime/shared/time/localTime';
+import { HOUR, MINUTE, SECOND } from '@pawchime/shared/time/localTime';
 import { catPicture } from '@pawchime/shared/watch/pictures';
 import { RHYTHMS } from '@pawchime/shared/watch/rhythms';
 import { SAMPLES } from '../../dev/samples/samples';
@@ -67,17 +67,39 @@ it('watch: picks a cat, feels three quarters and the arrival, and befriends a st
 });
 
 it('keeps a walk that the locked phone cannot follow, and says to open it', async () => {
-  const { phone, pocketPhone, press, glance, card } = await startWalker();
+  const { phone, pocketPhone, press, card } = await startWalker();
   const { keep } = phone.pocket.adapter;
   phone.pocket.adapter.keep = async duty => phone.isOpen.get() && keep(duty);
   await pocketPhone();
   await press('Start walk');
-  await phone.wait(MINUTE);
-  await glance();
+  await phone.wait(SECOND);
   expect(card().detail).toBe('Open on phone to count steps');
   phone.isOpen.set(true);
   await phone.settle();
   expect(card()).toMatchObject({ id: 'walk', detail: '0 m' });
+});
+
+it('learns that the walk is over while it shows another card', async () => {
+  const { phone, watch, meet, card } = await startWalker();
+  await meet();
+  const meetingCard = card();
+  await phone.services.walks.end();
+  await phone.settle();
+  expect(watch.app.scene.get()).toMatchObject({
+    isWalking: false,
+    card: meetingCard,
+  });
+});
+
+it('puts a pair of buttons right under the ring, and their words below', async () => {
+  const { meet, arm, walk, card } = await startWalker();
+  await meet();
+  expect(card()).not.toHaveProperty('detail');
+  expect(card().footnote).toBe('A new street cat!');
+  await arm(100);
+  await walk(100);
+  expect(card()).not.toHaveProperty('detail');
+  expect(card().footnote).toMatch('100 steps');
 });
 
 describe('alarms', () => {

@@ -23,7 +23,7 @@ import type { Focus } from './focus';
 
 // The rest of a message is left for the longest card and one more sprite.
 const PIXEL_BYTES = MAX_MESSAGE_BYTES / 3;
-const TRACKING_BEGINS_WITHIN_MS = SECOND;
+export const TRACKING_BEGINS_WITHIN_MS = SECOND;
 
 export type SceneServices = Core & {
   odometer: OdometerService;
@@ -70,7 +70,7 @@ export function createScenes(
       isMoving: now < stopsAt(odometer.pace.get()),
       needsPhone:
         walk !== undefined &&
-        now - walk.startAt > TRACKING_BEGINS_WITHIN_MS &&
+        now - walk.startAt >= TRACKING_BEGINS_WITHIN_MS &&
         !pocket.isTracking.get() &&
         !platform.system.isOpen.get(),
       show(picture: Picture) {
@@ -112,8 +112,10 @@ export function createScenes(
 
     refresh(): void {
       const scene = build();
-      if (cues.hasUnsent() || !deepEqual(scene.card, latest?.card))
-        services.run(send(scene));
+      const isSame =
+        scene.isWalking === latest?.isWalking &&
+        deepEqual(scene.card, latest.card);
+      if (cues.hasUnsent() || !isSame) services.run(send(scene));
     },
 
     /** For a watch that may have missed the last one. */

@@ -14,7 +14,12 @@ import { createCues } from './cues';
 import { createFallback } from './fallback';
 import { createFocus } from './focus';
 import { momentsBetween } from './moments';
-import { createScenes, installOf, type SceneServices } from './scenes';
+import {
+  createScenes,
+  installOf,
+  TRACKING_BEGINS_WITHIN_MS,
+  type SceneServices,
+} from './scenes';
 
 const SHOWN_AT_ONCE = ['settings', 'cats', 'alarms', 'meetings'] as const;
 
@@ -28,10 +33,10 @@ function isNews(state: State, before: State): boolean {
 export function createWatchService(
   services: CommandServices & SceneServices
 ): void {
-  const { store, lifecycle, pocket, run } = services;
+  const { store, clock, lifecycle, pocket, run } = services;
   const { wrist } = services.platform;
   const fallBack = createFallback(services);
-  const focus = createFocus(services.clock);
+  const focus = createFocus(clock);
   const cues = createCues(services, fallBack);
   const scenes = createScenes(services, focus, cues);
   const apply = createCommands(services, focus, cues);
@@ -79,6 +84,9 @@ export function createWatchService(
     // A watch that is being looked at asks for fresh numbers by itself.
     if (moments.length > 0 || isNews(state, before) || scenes.isStale())
       tellWatch(scenes.refresh);
+    // "Open on phone" must show before the wrist that tapped Start is lowered.
+    if (openWalk(state) && !openWalk(before))
+      clock.after(TRACKING_BEGINS_WITHIN_MS, () => tellWatch(scenes.refresh));
   });
   pocket.isTracking.subscribe(() => tellWatch(scenes.refresh));
   wrist.isPresent.subscribe(() => tellWatch(scenes.resend));

@@ -35,8 +35,8 @@ function arrivalCard(easel: Easel, alarm: Alarm): WatchCard {
     id: 'arrival',
     title: clipped(alarm.label) || t('alerts.arrived'),
     dial: cheer(easel, 'petted'),
-    detail: format.arrival(alarm),
     choices: buttons.slice(0, inRow),
+    footnote: format.arrival(alarm),
     menu: buttons.slice(inRow),
   };
 }

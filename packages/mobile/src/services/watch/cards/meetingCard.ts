@@ -101,8 +101,9 @@ export function meetingCard(
   return {
     id: `meeting:${meeting.id}`,
     title,
-    detail: body,
     ...scenery,
+    // A line above two buttons would push them off a round or small screen.
+    ...(choices.length > 1 ? { footnote: body } : { detail: body }),
     choices: isOver ? [button(t('common.done'), ['back'])] : choices,
     menu: isOver ? [] : [...menu, button(t('street.later'), ['back'])],
   };
