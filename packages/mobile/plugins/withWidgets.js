@@ -10,7 +10,7 @@ const {
   withXcodeProject,
   XML,
 } = require('expo/config-plugins');
-const { writeFileSync } = require('node:fs');
+const { copyFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const PICKER_TEXT = require('./widgetPicker.json');
 
@@ -19,6 +19,8 @@ const WIDGET_NAME = 'CatWidget';
 /** Fixed by expo-widgets. */
 const IOS_TARGET = 'ExpoWidgetsTarget';
 const STRING_CATALOG = 'Localizable.xcstrings';
+/** The App Store wants one in each extension, and expo-widgets writes none. */
+const PRIVACY_MANIFEST = 'PrivacyInfo.xcprivacy';
 const TEXT_PARTS = /** @type {const} */ (['label', 'description']);
 
 /**
@@ -88,24 +90,30 @@ function stringCatalog() {
 }
 
 /** @type {import('expo/config-plugins').ConfigPlugin} */
-const withIosTranslations = config =>
+const withIosResources = config =>
   withXcodeProject(config, mod => {
+    const folder = join(mod.modRequest.platformProjectRoot, IOS_TARGET);
+    copyFileSync(
+      join(mod.modRequest.projectRoot, 'plugins/widgetPrivacy.xcprivacy'),
+      join(folder, PRIVACY_MANIFEST)
+    );
     writeFileSync(
-      join(mod.modRequest.platformProjectRoot, IOS_TARGET, STRING_CATALOG),
+      join(folder, STRING_CATALOG),
       `${JSON.stringify(stringCatalog(), null, 2)}\n`
     );
     const project = mod.modResults;
-    const file = project.addFile(
-      STRING_CATALOG,
-      project.findPBXGroupKey({ name: IOS_TARGET }),
-      {
-        lastKnownFileType: 'text.json.xcstrings',
-      }
-    );
-    file.uuid = project.generateUuid();
-    project.addToPbxBuildFileSection(file);
+    const group = project.findPBXGroupKey({ name: IOS_TARGET });
+    const fileTypes = {
+      [STRING_CATALOG]: 'text.json.xcstrings',
+      [PRIVACY_MANIFEST]: 'text.xml',
+    };
+    for (const [name, lastKnownFileType] of Object.entries(fileTypes)) {
+      const file = project.addFile(name, group, { lastKnownFileType });
+      file.uuid = project.generateUuid();
+      project.addToPbxBuildFileSection(file);
+    }
     project.addBuildPhase(
-      [STRING_CATALOG],
+      Object.keys(fileTypes),
       'PBXResourcesBuildPhase',
       'Resources',
       project.findTargetKey(IOS_TARGET)
@@ -150,7 +158,7 @@ module.exports = config =>
     // Mods run last to first, so these see what the libraries have written.
     withAndroidEnglish,
     withAndroidTranslations,
-    withIosTranslations,
+    withIosResources,
     withoutPush,
     ['react-native-android-widget', { widgets: [ANDROID_WIDGET] }],
     [
