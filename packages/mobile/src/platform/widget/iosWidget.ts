@@ -24,8 +24,8 @@ import {
   type WidgetView,
 } from './types';
 
-/** Covers the largest iPhone's small widget. Smaller ones show its middle. */
-const PICTURE = { y: -29, width: 58, height: 58 };
+/** Covers the largest small widget, of 177 points. Others show its middle. */
+const PICTURE = { y: -30, width: 60, height: 60 };
 /** The cat leans one way and then the other, so that every tap shows. */
 const PETTED_POSES = [1, 3] as const;
 /** Lets the launch, or the screen that made the change, draw first. */
