@@ -2,6 +2,7 @@
 // production adapters.
 
 import { DAY, HOUR, MINUTE, SECOND } from '@pawchime/shared/time/localTime';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { startIphone, useFakeTime } from './realPhone';
 
 useFakeTime();
@@ -42,6 +43,20 @@ describe('the history', () => {
     await phone.arm(600);
     await phone.walk(100, 100);
     expect(phone.state().odometer.steps).toBe(300);
+  });
+
+  test('loses nothing when it trails at a launch in mid-walk', async () => {
+    const phone = await startIphone();
+    phone.device.historyLagMs = MINUTE;
+    phone.kill();
+    for (const steps of [1000, 100]) {
+      suspendFor(10 * MINUTE);
+      phone.device.step(steps);
+    }
+    await phone.launch();
+    expect(phone.state().odometer.steps).toBe(1000);
+    await phone.walk(100);
+    expect(phone.state().odometer).toMatchObject({ steps: 1200, cm: 90_000 });
   });
 
   test('counts nothing twice when a new time zone moves midnight back', async () => {
@@ -95,7 +110,7 @@ describe('the location session', () => {
     expect(guesses(phone)).toHaveLength(1);
   });
 
-  test('cannot begin in the pocket, so Again is kept and asks to open the app', async () => {
+  test('cannot begin in the pocket, so an alarm armed there asks to open the app', async () => {
     const phone = await startIphone();
     await phone.arm(100);
     await phone.setOpen(false);
@@ -106,6 +121,25 @@ describe('the location session', () => {
     expect(phone.alarm()).toMatchObject({ state: 'armed', round: 2 });
     expect(phone.posted('pocket')).toHaveLength(1);
     expect(guesses(phone)).toHaveLength(1);
+  });
+
+  test('begins anew because Again, alone among the buttons, opens the app', async () => {
+    const phone = await startIphone();
+    await phone.arm(100);
+    await phone.arm(200, { repeat: true });
+    await phone.setOpen(false);
+    await phone.walk(200);
+    const openers = phone.shade.categories
+      .flatMap(category => category.actions)
+      .filter(action => action.foreground);
+    expect(openers).toMatchObject([{ id: 'again' }]);
+
+    const [single, repeating] = phone.posted('alarm');
+    await phone.respond(repeating.id, 'stop');
+    expect(phone.device.location).toBe('off');
+    await phone.setOpen(true);
+    await phone.respond(single.id, 'again');
+    expect(phone.device.location).toBe('coarse');
   });
 
   test('says so when location is revoked mid-walk', async () => {
@@ -131,6 +165,35 @@ describe('the guess', () => {
       expect(guesses(phone)[0].timestamp - Date.now()).toBeGreaterThan(29_000);
     }
     await phone.walk(10);
+    expect(guesses(phone)).toEqual([]);
+  });
+
+  test.each([
+    ['before', 15 * MINUTE],
+    ['after', 6 * HOUR],
+  ])('keeps its time if iOS wakes the app %s it', async (_, asleepMs) => {
+    const phone = await startIphone();
+    phone.device.permissions.location = 'denied';
+    await phone.launch();
+    await phone.arm(2000);
+    await phone.setOpen(false);
+    const timestamp = Date.now() + 20 * MINUTE;
+    suspendFor(asleepMs);
+    await phone.wait(30 * SECOND);
+    expect(guesses(phone)).toMatchObject([{ timestamp }]);
+  });
+
+  test('is withdrawn even while Notifee is still scheduling it', async () => {
+    const phone = await startIphone();
+    const { pocket } = phone.services.platform;
+    const { triggers } = phone.shade;
+    const add = triggers.set.bind(triggers);
+    triggers.set = (id, note) => nextTurn().then(() => add(id, note));
+    const note = { id: 'guess:1', channel: 'alarm', title: 'Near', body: '' };
+    await Promise.all([
+      pocket.schedule(note, MINUTE),
+      pocket.unschedule(note.id),
+    ]);
     expect(guesses(phone)).toEqual([]);
   });
 

@@ -12,6 +12,13 @@ import {
 const categoryIdOf = (actions: NoteAction[]) =>
   actions.map(action => action.id).join('+');
 
+// Again needs a new location session, which only an open app can begin.
+const iosAction = ({ id, title }: NoteAction) => ({
+  id,
+  title,
+  foreground: id === 'again',
+});
+
 export function iosNotification(note: Note): Notification {
   const { id, title, body, channel, actions = [] } = note;
   const urgency = channel === 'alarm' ? 'timeSensitive' : 'active';
@@ -39,16 +46,15 @@ export function createIosNotifier(library: NotifeeLibrary): Notifier {
   // current, and the others are set again because iOS replaces them all.
   async function setCategory(actions: NoteAction[]): Promise<void> {
     const id = categoryIdOf(actions);
-    const others = (await notifee.getNotificationCategories())
-      .filter(other => other.id !== id)
-      .map(other => ({
-        id: other.id,
-        actions: (other.actions ?? []).map(action => ({
-          id: action.id,
-          title: action.title,
-        })),
-      }));
-    await notifee.setNotificationCategories([...others, { id, actions }]);
+    const others = (await notifee.getNotificationCategories()).filter(
+      other => other.id !== id
+    );
+    await notifee.setNotificationCategories(
+      [...others, { id, actions }].map(category => ({
+        id: category.id,
+        actions: (category.actions ?? []).map(iosAction),
+      }))
+    );
   }
 
   return createNotifeeNotifier(library, async note => {

@@ -30,7 +30,9 @@ export function createIosPocket(
   isOpen: Signal<boolean>,
   clock: Clock
 ): Pocket {
-  const inTurn = pLimit(1);
+  const showInTurn = pLimit(1);
+  // Notifee schedules on another thread, so a cancel could overtake it.
+  const scheduleInTurn = pLimit(1);
   const { card, text, muted, accent } = DARK_THEME.colors;
 
   async function show(status: LiveStatus, staleNote: () => string) {
@@ -55,15 +57,16 @@ export function createIosPocket(
     onWake: listener => void native.addListener('onWake', listener),
     // It throws when the user has turned Live Activities off or swiped this one away.
     show: (status, staleNote) =>
-      inTurn(show, status, staleNote).catch(() => {}),
+      showInTurn(show, status, staleNote).catch(() => {}),
 
-    async schedule(note, inMs) {
-      await notifee.createTriggerNotification(iosNotification(note), {
-        type: TriggerType.TIMESTAMP,
-        timestamp: Math.round(clock.now() + inMs),
-      });
-    },
-    unschedule: id => notifee.cancelNotification(id),
+    schedule: (note, inMs) =>
+      scheduleInTurn(async () => {
+        await notifee.createTriggerNotification(iosNotification(note), {
+          type: TriggerType.TIMESTAMP,
+          timestamp: Math.round(clock.now() + inMs),
+        });
+      }),
+    unschedule: id => scheduleInTurn(() => notifee.cancelNotification(id)),
 
     async findFaults() {
       const { isSoundOff, isTimeSensitiveOff } =

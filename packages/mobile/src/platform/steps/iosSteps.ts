@@ -3,7 +3,11 @@
 // while the app was suspended go to their own day.
 
 import { DAY, nextMidnight } from '@pawchime/shared/time/localTime';
-import type { StepReading } from '@pawchime/shared/walking/gauge';
+import {
+  readPhoneGauge,
+  type Gauge,
+  type StepReading,
+} from '@pawchime/shared/walking/gauge';
 import pLimit from 'p-limit';
 import type { IosPocketModule, IosSteps } from '../../../modules/pocket/types';
 import type { Clock } from '../system/types';
@@ -11,7 +15,15 @@ import type { StepSource } from './types';
 
 const HISTORY_MS = 7 * DAY;
 
-const runFrom = (from: number) => ({ from, count: 0, at: from });
+interface Run {
+  from: number;
+  count: number;
+  at: number;
+  /** The last reading, if it came from history. */
+  history?: Gauge;
+}
+
+const runFrom = (from: number): Run => ({ from, count: 0, at: from });
 
 export function createIosSteps(
   native: IosPocketModule,
@@ -23,17 +35,25 @@ export function createIosSteps(
 
   const dayEnd = () => nextMidnight(run.from + 1, clock.timeZone()) - 1;
 
-  function take({ from, ...steps }: IosSteps): void {
+  function take(
+    { from, ...steps }: IosSteps,
+    source: 'live' | 'history'
+  ): void {
     // History trails the live count, and would look like a reset.
     if (from !== run.from || steps.count <= run.count) return;
+    const reading = { ...steps, run: String(from) };
+    const { gauge, stretch } = readPhoneGauge(run.history ?? null, reading);
+    // What history missed would be dropped as a glitch, so it waits for a later total.
+    if (run.history && stretch.steps === 0) return;
     run = { from, count: steps.count, at: steps.at };
-    listener?.({ ...steps, run: String(from) });
+    if (source === 'history') run.history = gauge;
+    listener?.(reading);
   }
 
   /** A failure loses nothing, as totals are cumulative, and must not block arming. */
   async function takeHistory(until: number): Promise<boolean> {
     const steps = await native.querySteps(run.from, until).catch(() => null);
-    if (steps) take({ ...steps, at: until });
+    if (steps) take({ ...steps, at: until }, 'history');
     return steps !== null;
   }
 
@@ -52,7 +72,7 @@ export function createIosSteps(
     if (!listener) return;
     const isNewDay = await closePastDays();
     if (isNewDay) await native.startSteps(run.from);
-    if (live && !isNewDay) take(live);
+    if (live && !isNewDay) take(live, 'live');
     else await takeHistory(clock.now());
   }
 

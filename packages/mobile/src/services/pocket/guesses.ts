@@ -21,10 +21,11 @@ export function startGuesses(
   pocket: IosPocket,
   { standing }: Keeper
 ): void {
-  const { store, run, t } = core;
+  const { store, clock, run, t } = core;
   const { system } = core.platform;
-  const nextMove = createTimer(core.clock, move);
+  const nextMove = createTimer(clock, moveUnlessWokenBriefly);
   let isStarted = false;
+  let movedAt = 0;
   // The app's last run will have left these behind.
   let scheduledIds = alarmsIn(store.get(), 'armed').map(noteId);
 
@@ -56,8 +57,17 @@ export function startGuesses(
 
   function move(): void {
     if (!isStarted) return;
+    movedAt = clock.now();
     const isResting = standing.get() === 'resting';
     run(guessFor(isResting ? [] : alarmsIn(store.get(), 'armed')));
+  }
+
+  // Bluetooth, the watch or a button can wake a suspended app for a moment.
+  // Its steps are old, so moving would delay a guess or ring it a second time.
+  function moveUnlessWokenBriefly(): void {
+    const wasSuspended = clock.now() - movedAt > SOONEST_MS;
+    const staysAwake = standing.get() === 'tracking' || system.isOpen.get();
+    if (!wasSuspended || staysAwake) move();
   }
 
   store.subscribe((state, before) => state.alarms !== before.alarms && move());
