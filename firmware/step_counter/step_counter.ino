@@ -41,11 +41,7 @@ void sendBattery() {
   batterySentAt = millis();
 }
 
-void advertise() {
-  // The end of the chip's address tells two counters apart.
-  char name[16];
-  snprintf(name, sizeof name, "Pawchime %04X", static_cast<uint16_t>(ESP.getEfuseMac() >> 32));
-
+void advertise(const char *name) {
   NimBLEAdvertising *advertising = NimBLEDevice::getAdvertising();
   advertising->addServiceUUID(STEPS_SERVICE);
   // The service fills the first packet, so the name goes in the second.
@@ -61,7 +57,11 @@ void setup() {
   Wire.begin(SENSOR_SDA_PIN, SENSOR_SCL_PIN);
   bmi160::restartCounting();
 
-  NimBLEDevice::init("Pawchime");
+  // The end of the chip's address tells two counters apart.
+  char name[16];
+  snprintf(name, sizeof name, "Pawchime %04X", static_cast<uint16_t>(ESP.getEfuseMac() >> 32));
+  // An iPhone that has connected once remembers this name, not the advertised one.
+  NimBLEDevice::init(name);
   // Truly random only once the radio is on.
   runId = static_cast<uint16_t>(esp_random());
   NimBLEServer *server = NimBLEDevice::createServer();
@@ -79,7 +79,7 @@ void setup() {
 
   sendSteps(0);
   if (batteryValue) sendBattery();
-  advertise();
+  advertise(name);
 }
 
 void loop() {
