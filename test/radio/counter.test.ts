@@ -118,9 +118,55 @@ test('when even a pending attempt fails, it tries again after a pause', async ()
   expect(air.connect).toHaveBeenCalledTimes(1);
 
   counter.switchOn();
-  await phone.wait(15 * SECOND);
+  await phone.wait(5 * SECOND);
   await settleRadio(phone);
   expect(phone.services.devices.status.get()).toBe('connected');
+});
+
+test('a pending attempt that breaks at the edge of reach is renewed with no timer', async () => {
+  const phone = await walkWithCounter();
+  const { air, counter } = phone.radio;
+  const connect = jest.spyOn(air, 'connect');
+  counter.change({ isOn: false });
+  await settleRadio(phone);
+  await phone.wait(MINUTE);
+
+  const [, , , onClose] = connect.mock.lastCall;
+  onClose();
+  expect(connect.mock.calls.map(([, mode]) => mode)).toEqual([
+    'whenInReach',
+    'whenInReach',
+  ]);
+});
+
+test('a locked phone with no other source keeps running until the counter is back', async () => {
+  const phone = await walkWithCounter();
+  const alarmState = () => Object.values(stateOf(phone).alarms)[0].state;
+  await phone.setPermission('motion', 'denied');
+  await phone.services.alarms.arm({
+    type: 'steps',
+    target: 100,
+    label: '',
+    repeat: false,
+    punctual: true,
+  });
+  phone.isOpen.set(false);
+  await phone.settle();
+  const keep = jest.spyOn(phone.pocket.adapter, 'keep');
+
+  phone.radio.counter.change({ isOn: false });
+  await settleRadio(phone);
+  await phone.restart();
+  await settleRadio(phone);
+  expect(alarmState()).toBe('paused');
+  const asked = keep.mock.calls.map(([duty]) => duty.reasons.join());
+  expect(new Set(asked)).toEqual(new Set(['radio']));
+
+  phone.radio.counter.switchOn();
+  await settleRadio(phone);
+  await stroll(phone, 150);
+  expect(alarmState()).toBe('reached');
+  expect(phone.pocket.duty.get().reasons).toEqual([]);
 });
 
 test('heartbeats commit nothing, yet a jump after them is still a glitch', async () => {
@@ -138,9 +184,11 @@ test('heartbeats commit nothing, yet a jump after them is still a glitch', async
   for (let beats = 0; beats < 200; beats++) await beat(5100);
   expect(commits.count).toBe(0);
 
-  await beat(6100);
-  await beat(6110);
-  expect(stepsOf(phone)).toBe(110);
+  // Five seconds allow 45 steps.
+  await beat(5100 + 46);
+  await beat(5146);
+  await beat(5146 + 45);
+  expect(stepsOf(phone)).toBe(145);
 });
 
 test('changing the source either way loses and doubles no step', async () => {

@@ -11,7 +11,10 @@ import { SECOND } from '@pawchime/shared/time/localTime';
 import type { ConnectMode, Link, Stop } from '../../platform/radio/types';
 import type { Core } from '../core/core';
 
-const RETRY_MS = 15 * SECOND;
+// Within the ten seconds or so for which Bluetooth wakes a locked iPhone.
+const RETRY_MS = 5 * SECOND;
+// An attempt that fails sooner never reached the air, and repeating it at once would spin.
+const REFUSED_WITHIN_MS = SECOND / 2;
 
 interface CounterListener {
   /** Null for a malformed packet. */
@@ -61,10 +64,13 @@ export function followCounter(
 
   function connect(mode: ConnectMode): void {
     stop();
+    const startedAt = clock.now();
     hangUp = platform.radio.connect(id, mode, listen, () => {
       onLost();
+      const wasRefused =
+        !openLink && clock.now() - startedAt < REFUSED_WITHIN_MS;
       // The system does the waiting, because timers stop in a locked pocket.
-      if (openLink || mode === 'now') connect('whenInReach');
+      if (mode === 'now' || !wasRefused) connect('whenInReach');
       else retryLater();
     });
   }

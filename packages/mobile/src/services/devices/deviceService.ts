@@ -13,6 +13,7 @@ import type { SourceService } from '../walking/sourceService';
 import { followCounter } from './counterLink';
 import { createCounterSearch } from './counterSearch';
 import { keepRadioTask } from './radioTask';
+import { stayAwakeForCounter, type Pocket } from './stayAwake';
 
 // The odometer saves every step. The counter's own row is only for show.
 const SYNC_SAVED_EVERY_MS = MINUTE;
@@ -23,7 +24,9 @@ export function pairedCounter(state: State): Device | undefined {
   return Object.values(state.devices)[0];
 }
 
-export function createDeviceService(core: Core & { sources: SourceService }) {
+export function createDeviceService(
+  core: Core & { sources: SourceService; pocket: Pocket }
+) {
   const { store, clock, permissions, platform, sources, run } = core;
   const search = createCounterSearch(core);
   const status = createSignal<CounterStatus>('disconnected');
@@ -108,6 +111,7 @@ export function createDeviceService(core: Core & { sources: SourceService }) {
       noteDisconnection();
     };
   });
+  stayAwakeForCounter(store, core.pocket);
   permissions.subscribe(fallBackWithoutRadio);
   platform.radio.power.subscribe(fallBackWithoutRadio);
   core.lifecycle.add({ start: fallBackWithoutRadio });
