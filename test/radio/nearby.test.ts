@@ -1,7 +1,7 @@
 // Nearby's rules on one phone, against pretend people.
 
 import { ownCats } from '@pawchime/mobile/src/db/selectors';
-import { rollVisit } from '@pawchime/shared/nearby/visits';
+import { chooseLeaver, offersFirst } from '@pawchime/shared/nearby/visits';
 import { DAY, MINUTE, SECOND } from '@pawchime/shared/time/localTime';
 import { NEARBY_MAILBOX } from '@pawchime/shared/nearby/messages';
 import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
@@ -28,7 +28,7 @@ async function isOnTheAir(phone: Phone): Promise<boolean> {
   return onSighting.mock.calls.length > 0;
 }
 
-test('100,000 meetings give 5%, one cat at most, and only street cats at home', () => {
+test('100,000 meetings give 5% whoever has cats, one cat at most, and only street cats at home', () => {
   const atHome = { isAngel: false, visitEndsAt: null };
   const cats = [
     { ...atHome, name: 'first', origin: 'street' },
@@ -39,6 +39,7 @@ test('100,000 meetings give 5%, one cat at most, and only street cats at home', 
     { ...atHome, name: 'guest', origin: 'visitor' },
   ];
   const visits: Record<string, number> = {};
+  const readyBySide = [0, 0];
   let mostAtOnce = 0;
 
   for (let index = 0; index < 100_000; index++) {
@@ -48,8 +49,9 @@ test('100,000 meetings give 5%, one cat at most, and only street cats at home', 
       const peer = names[1 - side];
       const meeting = { nickname, peer, isCaller: !side, at, timeZone: 'UTC' };
       const seed = side ? 100 + (index % 101) : index % 10;
-      const cat = rollVisit(seed, meeting, cats);
-      return cat ? [`${cat.name} of ${side}`] : [];
+      const cat = chooseLeaver(seed, meeting, cats);
+      if (cat) readyBySide[side]++;
+      return cat && offersFirst(meeting) ? [`${cat.name} of ${side}`] : [];
     });
     leavers.forEach(key => (visits[key] = (visits[key] ?? 0) + 1));
     mostAtOnce = Math.max(mostAtOnce, leavers.length);
@@ -62,8 +64,10 @@ test('100,000 meetings give 5%, one cat at most, and only street cats at home', 
     'second of 0',
     'second of 1',
   ]);
+  const total = counts.reduce((a, b) => a + b);
+  expect(readyBySide).toEqual([total, total]);
   // Three standard deviations each.
-  expect(Math.abs(counts.reduce((a, b) => a + b) - 5000)).toBeLessThan(207);
+  expect(Math.abs(total - 5000)).toBeLessThan(207);
   counts.forEach(count => expect(Math.abs(count - 1250)).toBeLessThan(106));
   expect(mostAtOnce).toBe(1);
 });

@@ -2,7 +2,7 @@
 
 import { visitors } from '@pawchime/mobile/src/services/nearby/visits';
 import { isAway, ownCats } from '@pawchime/mobile/src/db/selectors';
-import { rollVisit } from '@pawchime/shared/nearby/visits';
+import { chooseLeaver, offersFirst } from '@pawchime/shared/nearby/visits';
 import { startHeadlessPhone } from '../../dev/standIns/headlessPhone';
 import type { Phone } from '../../dev/standIns/phone';
 import { befriendStreetCat } from '../../dev/standIns/radio/meetPeer';
@@ -32,18 +32,22 @@ export async function startNearbyPhone(): Promise<Phone> {
 }
 
 /** A nickname that the owner's cat will follow today. */
-function luckyNickname(owner: Phone): string {
+function luckyNickname(owner: Phone, isOwnerFirst: boolean): string {
   const { dice, cats } = stateOf(owner);
   const moment = { at: owner.clock.now(), timeZone: owner.clock.timeZone() };
   for (let number = 0; ; number++) {
     const peer = `Host ${number}`;
     const meeting = { ...moment, nickname: 'Owner', peer, isCaller: true };
-    if (rollVisit(dice.seed, meeting, Object.values(cats))) return peer;
+    const cat = chooseLeaver(dice.seed, meeting, Object.values(cats));
+    if (cat && offersFirst(meeting) === isOwnerFirst) return peer;
   }
 }
 
 /** Two whole apps in one air. A phone that does not advertise can only call. */
-export async function startPair(caller: 'owner' | 'host' | 'both') {
+export async function startPair(
+  caller: 'owner' | 'host' | 'both',
+  firstToOffer: 'owner' | 'host' = 'owner'
+) {
   const owner = await startHeadlessPhone({ seed: 1 });
   const host = await startHeadlessPhone({ seed: 2 });
   const { air } = owner.radio;
@@ -51,7 +55,7 @@ export async function startPair(caller: 'owner' | 'host' | 'both') {
   if (caller !== 'both')
     ({ owner, host })[caller].radio.adapter.serve = () => () => {};
   await befriendStreetCat(owner);
-  const hostNickname = luckyNickname(owner);
+  const hostNickname = luckyNickname(owner, firstToOffer === 'owner');
 
   return {
     owner,

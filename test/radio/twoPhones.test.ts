@@ -6,6 +6,7 @@ import { drawingFromLook } from '@pawchime/shared/cats/drawing';
 import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
 import { DAY, MINUTE, SECOND } from '@pawchime/shared/time/localTime';
 import type { Phone } from '../../dev/standIns/phone';
+import { befriendStreetCat } from '../../dev/standIns/radio/meetPeer';
 import {
   awayCats,
   countCommits,
@@ -16,6 +17,9 @@ import {
 } from './support';
 
 const CALLERS = ['owner', 'host', 'both'] as const;
+const CALLERS_AND_TURNS = CALLERS.flatMap(caller =>
+  (['owner', 'host'] as const).map(first => [caller, first] as const)
+);
 const NEXT_ROUND_MS = 15 * SECOND;
 
 type Pair = Awaited<ReturnType<typeof startPair>>;
@@ -38,8 +42,9 @@ function expectOneVisit({ owner, host, hostNickname }: Pair): void {
   ]);
 }
 
-test.each(CALLERS)('a cat visits when the caller is: %s', async caller => {
+test.each(CALLERS)('one cat of two visits, with caller %s', async caller => {
   const pair = await startPair(caller);
+  await befriendStreetCat(pair.host);
   await pair.meet();
   expect(pair.owner.services.nearby.near.get()).toEqual([pair.hostNickname]);
   expect(pair.host.services.nearby.near.get()).toEqual(['Owner']);
@@ -83,13 +88,15 @@ test('a drawing crosses in the smallest packets that Bluetooth has', async () =>
   expectOneVisit(pair);
 });
 
-test.each(CALLERS)(
-  'a link cut at any chunk loses or doubles no cat, when the caller is: %s',
-  async caller => {
+test.each(CALLERS_AND_TURNS)(
+  'a link cut at any chunk loses or doubles no cat, with caller %s and the %s first to offer',
+  async (caller, first) => {
     let cuts = 0;
     for (; ; cuts++) {
-      const pair = await startPair(caller);
+      const pair = await startPair(caller, first);
       const { owner, host, air } = pair;
+      // A host that is first passes for want of a cat. One that is second must keep its own.
+      if (first === 'owner') await befriendStreetCat(host);
       let carried = 0;
       air.carries = () => carried++ < cuts;
       await pair.meet();

@@ -6,7 +6,7 @@ import { createJoiner, MAX_CHUNKS, splitMessage } from './chunks';
 import { createConversation, type Home } from './conversation';
 import type { Message } from './messages';
 
-/** Enough for a greeting and a cat each way. */
+/** Enough for a greeting and an offer each way. */
 const MAX_EXCHANGES = 6;
 
 interface Mailbox {
@@ -34,8 +34,8 @@ export async function call(home: Home, mailbox: Mailbox): Promise<void> {
   let message: Message = { kind: 'hello', nickname: home.nickname };
   for (let turn = 0; turn < MAX_EXCHANGES; turn++) {
     const heard = await exchange(mailbox, message);
-    if (heard.kind === 'done') return;
     message = await replyTo(heard);
+    if (heard.kind === 'done' && message.kind === 'done') return;
   }
   throw new Error('The conversation has no end');
 }

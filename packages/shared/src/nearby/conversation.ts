@@ -5,8 +5,8 @@ import type { Message, VisitSprite } from './messages';
 
 /** One home's side of a meeting. Each step may be repeated after a broken link. */
 export interface Doorstep {
-  /** The cat that wants to follow the peer, if any. */
-  leaver(): VisitSprite | null;
+  /** The cat that wants to follow the peer, if any. A peer passes by offering none. */
+  leaver(hasPeerPassed: boolean): VisitSprite | null;
   /** Marks it as away. False if it may no longer go. */
   letGo(): Promise<boolean>;
   /** Ends the handover. A cat that did not arrive is home again. */
@@ -32,14 +32,15 @@ export function createConversation(home: Home, isCaller: boolean) {
 
   async function replyTo(heard: Message): Promise<Message> {
     if (heard.kind === 'hello' && !(isCaller && doorstep)) {
+      guest = undefined;
       doorstep = await home.meet(heard.nickname, isCaller);
       return isCaller
-        ? offer(doorstep.leaver())
+        ? offer(doorstep.leaver(false))
         : { kind: 'hello', nickname: home.nickname };
     }
     if (!doorstep) throw new Error('A conversation starts with hello');
 
-    if (heard.kind === 'done') return offer(doorstep.leaver());
+    if (heard.kind === 'done') return offer(doorstep.leaver(!guest));
     if (heard.kind === 'offer') {
       guest = heard.sprite;
       return { kind: doorstep.canHost(guest) ? 'welcome' : 'refused' };

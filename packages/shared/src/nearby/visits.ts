@@ -38,23 +38,31 @@ function hashOf(text: string): number {
     .reduce((hash, unit) => Math.imul(hash ^ unit.charCodeAt(0), FNV_PRIME), 1);
 }
 
-/** A coin that falls alike on both phones, so that nothing is sent to agree on it. */
-function hasTheRoll({ nickname, peer, isCaller, at }: PeerMeeting): boolean {
-  if (nickname === peer) return isCaller;
+/** It falls alike on both phones all day, so nothing is sent to agree on it. */
+function rollOf({ nickname, peer, at, timeZone }: PeerMeeting) {
   const pair = [nickname, peer].sort();
-  const coin = createRandom(hashOf(pair.join()), Math.floor(at / DAY));
-  return pick(coin, pair) === nickname;
+  const { date } = localTime(at, timeZone);
+  const random = createRandom(hashOf(pair.join()), hashOf(date));
+  return { isVisit: random() < VISIT_CHANCE, first: pick(random, pair) };
 }
 
-/** The cat that follows the peer home. Meeting again cannot roll again. */
-export function rollVisit<Cat extends Resident>(
+/** The other phone offers a cat only if this one offers none. */
+export function offersFirst(meeting: PeerMeeting): boolean {
+  const { nickname, peer, isCaller } = meeting;
+  return nickname === peer ? isCaller : rollOf(meeting).first === nickname;
+}
+
+/** The cat that follows the peer home, should this phone's turn come. */
+export function chooseLeaver<Cat extends Resident>(
   installSeed: number,
   meeting: PeerMeeting,
   cats: Cat[]
 ): Cat | undefined {
-  if (!hasTheRoll(meeting)) return undefined;
+  if (!rollOf(meeting).isVisit) return undefined;
   const random = createRandom(installSeed, hashOf(meetingIdOf(meeting)));
-  return random() < VISIT_CHANCE
-    ? pick(random, cats.filter(mayVisit))
-    : undefined;
+  return pick(random, cats.filter(mayVisit));
 }
+
+/** The cat that is offered whatever cats the peer has. */
+export const rollVisit: typeof chooseLeaver = (installSeed, meeting, cats) =>
+  offersFirst(meeting) ? chooseLeaver(installSeed, meeting, cats) : undefined;

@@ -6,7 +6,7 @@ import {
   spriteOf,
   type VisitSprite,
 } from '@pawchime/shared/nearby/messages';
-import type { PeerMeeting } from '@pawchime/shared/nearby/visits';
+import { offersFirst, type PeerMeeting } from '@pawchime/shared/nearby/visits';
 import type { State } from '../../db/state';
 import { moveIn } from '../cats/moveIn';
 import type { Core } from '../core/core';
@@ -42,7 +42,8 @@ export async function openDoorstep(
 
   await store.update(draft => noteMeeting(draft, meeting));
   return {
-    leaver() {
+    leaver(hasPeerPassed) {
+      if (!hasPeerPassed && !offersFirst(meeting)) return null;
       const cat = leaverOf(store.get(), meeting);
       return cat ? spriteOf(cat) : null;
     },

@@ -6,10 +6,10 @@ import {
   type VisitSprite,
 } from '@pawchime/shared/nearby/messages';
 import {
+  chooseLeaver,
   MAX_VISITORS,
   mayVisit,
   meetingIdOf,
-  rollVisit,
   VISIT_MS,
   type PeerMeeting,
 } from '@pawchime/shared/nearby/visits';
@@ -28,6 +28,9 @@ type Direction = NearbyEvent['direction'];
 const eventIdOf = (meeting: PeerMeeting, direction: Direction) =>
   `${direction} ${meetingIdOf(meeting)}`;
 
+const hasHosted = (state: State, meeting: PeerMeeting) =>
+  eventIdOf(meeting, 'received') in state.nearbyEvents;
+
 export function visitors(state: State): Cat[] {
   return Object.values(state.cats).filter(cat => cat.origin === 'visitor');
 }
@@ -40,7 +43,11 @@ export function noteMeeting(draft: State, meeting: PeerMeeting): void {
       delete draft.nearbyMeetings[earlier.id];
   }
   if (Object.keys(draft.nearbyMeetings).length >= MAX_MEETINGS) return;
-  const leaver = rollVisit(draft.dice.seed, meeting, Object.values(draft.cats));
+  const leaver = chooseLeaver(
+    draft.dice.seed,
+    meeting,
+    Object.values(draft.cats)
+  );
   draft.nearbyMeetings[id] = {
     id,
     at: meeting.at,
@@ -52,7 +59,7 @@ export function noteMeeting(draft: State, meeting: PeerMeeting): void {
 export function leaverOf(state: State, meeting: PeerMeeting): Cat | undefined {
   const cat =
     state.cats[state.nearbyMeetings[meetingIdOf(meeting)]?.leaverId ?? ''];
-  if (!cat) return undefined;
+  if (!cat || hasHosted(state, meeting)) return undefined;
   const hasLeft = eventIdOf(meeting, 'sent') in state.nearbyEvents;
   const isGoing = hasLeft ? cat.visitPeer === meeting.peer : mayVisit(cat);
   return isGoing ? cat : undefined;
@@ -76,8 +83,7 @@ export function canHost(
   sprite: VisitSprite
 ): boolean {
   if (visitorLike(state, meeting, sprite)) return true;
-  const hasHosted = eventIdOf(meeting, 'received') in state.nearbyEvents;
-  return !hasHosted && visitors(state).length < MAX_VISITORS;
+  return !hasHosted(state, meeting) && visitors(state).length < MAX_VISITORS;
 }
 
 /** For either side. Repeating it changes nothing. */
