@@ -147,3 +147,12 @@ test('the companion is chosen from a crowd, of which only a part is drawn', asyn
   await app.role('radio', 'Sumi').click();
   await expect(app.button('Walking with, Sumi')).toBeVisible();
 });
+
+test("a cat's page plays its buzz on the phone", async ({ app }) => {
+  await app.open();
+  await app.goTo('StreetCat', { kindId: CRUMPET.id });
+  await app.button('Feel it on the phone').click();
+  expect(
+    await app.screen.evaluate(() => window.pawchime.phone.watch.buzzes.get())
+  ).toMatchObject([{ on: 'phone', beats: CRUMPET.signature }]);
+});

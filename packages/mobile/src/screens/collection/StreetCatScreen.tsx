@@ -12,6 +12,7 @@ import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import Card from '../../components/Card';
 import CatSprite from '../../components/CatSprite';
+import Chip from '../../components/Chip';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import { useServices } from '../../context/ServicesContext';
@@ -33,7 +34,7 @@ export default function StreetCatScreen({
   navigation,
 }: ScreenProps<'StreetCat'>) {
   const { t } = useTranslation();
-  const { encounters, notices, settings } = useServices();
+  const { encounters, notices, platform, settings } = useServices();
   const kind = streetCatKind(route.params.kindId);
   const language = useStore(state => state.settings.language);
   const progress = useStore(state => state.streetCats[kind.id]);
@@ -121,6 +122,10 @@ export default function StreetCatScreen({
           <AppText variant="small" color="muted">
             {t('street.buzzHint')}
           </AppText>
+          <Chip
+            label={t('street.feelBuzz')}
+            onPress={() => platform.wrist.buzzPhone(kind.signature)}
+          />
         </Card>
       </Section>
     </Screen>

@@ -79,7 +79,6 @@ export default function MeetingFigures({ stage, scale }: Props) {
         ))}
       <Animated.View
         key={phase}
-        testID={`meeting-${phase}`}
         style={[
           StyleSheet.absoluteFill,
           isStill ? {} : motionOf(stage, width, scale),
