@@ -33,7 +33,12 @@ export default function TabNavigator() {
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: colors.background,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 11,
+          lineHeight: 16,
+          fontWeight: '600',
+        },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}

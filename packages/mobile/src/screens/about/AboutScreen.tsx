@@ -41,7 +41,7 @@ export default function AboutScreen() {
       </RowList>
       <RowList>
         <Row
-          icon="scale"
+          icon="book-open"
           title={t('about.licences')}
           onPress={() => navigate('Licences')}
         />
