@@ -2,7 +2,7 @@
 
 import { moodOf } from '@pawchime/shared/care/mood';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -20,6 +20,7 @@ import { isAway } from '../../db/selectors';
 import { useNow } from '../../hooks/useNow';
 import { useSignal, useStore } from '../../hooks/useStore';
 import { SPACE } from '../../theme/theme';
+import { useHasPainted } from './useHasPainted';
 import { useScene } from './useScene';
 
 const CATS_PER_PAGE = 12;
@@ -91,10 +92,10 @@ export default function CatList({ roomId }: { roomId: string }) {
   const cats = useStore(state =>
     Object.values(state.cats).filter(cat => cat.roomId === roomId)
   );
-  const [wantedCount, setWantedCount] = useState(CATS_PER_PAGE);
+  const [shownCount, setShownCount] = useState(CATS_PER_PAGE);
   // The list starts out of sight, so the scene is drawn first.
-  const shownCount = useDeferredValue(wantedCount, 0);
-  if (cats.length === 0) return null;
+  const hasPainted = useHasPainted();
+  if (!hasPainted || cats.length === 0) return null;
   return (
     <Section title={t('room.cats', { count: cats.length })}>
       <RowList>
@@ -107,11 +108,11 @@ export default function CatList({ roomId }: { roomId: string }) {
           />
         ))}
       </RowList>
-      {cats.length > wantedCount && (
+      {cats.length > shownCount && (
         <Button
           variant="quiet"
           label={t('room.moreCats')}
-          onPress={() => setWantedCount(wantedCount + CATS_PER_PAGE)}
+          onPress={() => setShownCount(shownCount + CATS_PER_PAGE)}
         />
       )}
     </Section>

@@ -23,6 +23,8 @@ interface Props {
   cat: Cat;
   view: CatView;
   depth: number;
+  /** For a screen reader; the same for every cat. */
+  hint: string;
   ambience: Ambience;
   scale: number;
   /** Until then the cat is one still frame, which is far quicker to draw. */
@@ -33,6 +35,7 @@ export default memo(function RoomCat({
   cat,
   view: { segment, behaviourId },
   depth,
+  hint,
   ambience,
   scale,
   hasPainted,
@@ -52,7 +55,6 @@ export default memo(function RoomCat({
       }),
     [t, cat.name, behaviourId]
   );
-  const hint = useMemo(() => t('room.petHint'), [t]);
   // The target hugs the cat, so that it hides little of the cats behind.
   const leastSide = Math.ceil(TOUCH_TARGET / scale);
   const feet = {

@@ -2,7 +2,8 @@
 
 import type { Ambience } from '@pawchime/shared/room/ambience';
 import { positionAt } from '@pawchime/shared/room/simulation/motion';
-import { startTransition, useLayoutEffect, useState } from 'react';
+import { startTransition, useLayoutEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import type { Scene } from '../../services/roomLife/stage';
@@ -32,6 +33,8 @@ interface Props {
 }
 
 export default function RoomLife({ roomId, ambience, scale }: Props) {
+  const { t } = useTranslation();
+  const hint = useMemo(() => t('room.petHint'), [t]);
   const scene = useUnhurriedScene();
   const hasPainted = useHasPainted(scene?.showing ?? 0);
   const cats = useStore(state => state.cats);
@@ -49,6 +52,7 @@ export default function RoomLife({ roomId, ambience, scale }: Props) {
               cat={cat}
               view={view}
               depth={depth}
+              hint={hint}
               {...look}
             />
           )

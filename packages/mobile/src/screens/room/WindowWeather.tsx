@@ -1,16 +1,29 @@
-// Snow, petals or leaves beyond the glass. The clip is too long for a `Sprite`,
-// whose strip would be wider than a phone's largest texture.
+// Snow, petals or leaves beyond the glass. The clip plays in short reels, since
+// one strip of all its frames would be wider than a phone's largest texture.
 
+import type { Clip } from '@pawchime/shared/pixels/image';
 import { WINDOW } from '@pawchime/shared/room/geometry';
 import { windowWeather } from '@pawchime/shared/room/scenery/effects';
 import type { Lighting } from '@pawchime/shared/room/scenery/itemLight';
+import { steps } from '@pawchime/shared/room/scenery/painter';
 import { useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import PixelArt from '../../components/PixelArt';
+import Sprite from '../../components/Sprite';
 import { useServices } from '../../context/ServicesContext';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import Placed from './Placed';
 import { useHasPainted } from './useHasPainted';
+
+const FRAMES_PER_REEL = 12;
+
+function reelsOf(clip: Clip | null): Clip[] {
+  if (!clip) return [];
+  return steps(0, clip.frames.length, FRAMES_PER_REEL).map(first => ({
+    frames: clip.frames.slice(first, first + FRAMES_PER_REEL),
+    frameMs: clip.frameMs,
+    loops: clip.frames.length <= FRAMES_PER_REEL,
+  }));
+}
 
 interface Props {
   lighting: Lighting;
@@ -23,21 +36,23 @@ export default function WindowWeather({ lighting, scale }: Props) {
   const isVisible = useIsVisible();
   const isMoving = !useReducedMotion() && isVisible;
   const hasPainted = useHasPainted();
-  const clip = useMemo(
-    () => (hasPainted ? windowWeather(backgroundId, ambience) : null),
+  const reels = useMemo(
+    () => (hasPainted ? reelsOf(windowWeather(backgroundId, ambience)) : []),
     [backgroundId, ambience, hasPainted]
   );
-  const [ticks, setTicks] = useState(0);
+  const [played, setPlayed] = useState(0);
+  const reel = reels[played % reels.length];
   useEffect(() => {
-    if (clip && isMoving)
-      return clock.after(clip.frameMs, () => setTicks(ticks + 1));
-  }, [clip, clock, isMoving, ticks]);
+    if (reel && !reel.loops && isMoving)
+      return clock.after(reel.frames.length * reel.frameMs, () =>
+        setPlayed(played + 1)
+      );
+  }, [reel, clock, isMoving, played]);
 
-  const image = clip?.frames[ticks % clip.frames.length];
   return (
-    image && (
+    reel && (
       <Placed x={WINDOW.x} y={WINDOW.y} scale={scale}>
-        <PixelArt image={image} scale={scale} />
+        <Sprite clip={reel} scale={scale} />
       </Placed>
     )
   );

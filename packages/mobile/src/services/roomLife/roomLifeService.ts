@@ -77,7 +77,7 @@ export function createRoomLifeService(core: Core & { sound: SoundService }) {
     stage.direct((room, at) => room.greet(at));
   }
 
-  warmUpAfterLaunch(core);
+  warmUpAfterLaunch(core, stage.takeContents);
   stage.scene.subscribe((scene, before) => {
     if (!scene || !before) return;
     if (hasObjectLanded(scene, before)) playUnasked('thud');

@@ -88,6 +88,7 @@ export function createStage({ store, clock, platform }: Core) {
   return {
     scene: { get: scene.get, subscribe: scene.subscribe },
     direct,
+    takeContents,
     play(): void {
       isPlaying = true;
       showing++;

@@ -1,5 +1,5 @@
-// Once after launch, reads the cats' personalities and paints the furniture, a
-// piece at a time. Both are cached, and are much of the room's first opening.
+// Once after launch, and a piece at a time, does the work that would slow the
+// room's first opening: reading personalities, painting furniture, seating cats.
 
 import { personalityOf } from '@pawchime/shared/personality/corrections';
 import { furnitureArt } from '@pawchime/shared/room/furniture/art';
@@ -10,7 +10,10 @@ import { catsIn, itemsIn } from './roomContents';
 const AFTER_LAUNCH_MS = 1.5 * SECOND;
 const BETWEEN_PIECES_MS = 16;
 
-export function warmUpAfterLaunch({ store, clock, platform, lifecycle }: Core) {
+export function warmUpAfterLaunch(
+  { store, clock, platform, lifecycle }: Core,
+  seatCats: () => void
+) {
   let cancel = () => {};
 
   function workThrough([piece, ...rest]: (() => unknown)[], afterMs: number) {
@@ -32,7 +35,8 @@ export function warmUpAfterLaunch({ store, clock, platform, lifecycle }: Core) {
       const paintings = itemsIn(state, roomId).map(
         item => () => furnitureArt(item.catalogId)
       );
-      workThrough([...readings, ...paintings], AFTER_LAUNCH_MS);
+      const seating = readings.length > 0 ? [seatCats] : [];
+      workThrough([...readings, ...paintings, ...seating], AFTER_LAUNCH_MS);
     },
     stop: () => cancel(),
   });
