@@ -7,6 +7,7 @@ import { inContext } from './reader/context';
 import { findCues } from './reader/cues';
 import { hasJapanese } from './reader/lexicons';
 import { applyNegations } from './reader/negation';
+import { orientSigns } from './reader/signs';
 import { findBackground, findStandings } from './reader/standing';
 import { findRoutines, type Routine } from './reader/times';
 import { tokenize } from './reader/tokens';
@@ -24,7 +25,7 @@ export function readPersonality({
   const texts = [personality, habits].map(tokenize);
   const amidJapanese = texts.some(hasJapanese);
   const fields = texts.map(tokens =>
-    applyNegations(findCues(tokens, amidJapanese))
+    applyNegations(orientSigns(findCues(tokens, amidJapanese)))
   );
   const background = findBackground(fields.flat());
 

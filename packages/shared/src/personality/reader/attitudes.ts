@@ -209,6 +209,6 @@ function isCurtAnswer({
     attitude === 'dislike' &&
     direction < 0 &&
     cue.distance === 0 &&
-    cues[source - 1]?.firstWord === '?'
+    ['?', ':'].includes(cues[source - 1]?.firstWord ?? '')
   );
 }

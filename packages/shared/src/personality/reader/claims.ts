@@ -4,6 +4,7 @@
 import type { Interest, Trait } from '../types';
 import type { Topic } from '../vocabulary/entries';
 import { isMereUse, type Verdict } from './attitudes';
+import { endsThePast } from './changes';
 import type { Cue } from './cues';
 import type { Standing } from './standing';
 
@@ -58,7 +59,7 @@ export function findClaims(
   };
 
   cues.forEach((cue, at) => {
-    if (cue.meaning.kind === 'noLonger') {
+    if (endsThePast(cues, at, verdicts, standings)) {
       const ended = bygone;
       bygone = [];
       ended.forEach(claim => add({ ...claim, positive: !claim.positive }, at));
@@ -72,12 +73,12 @@ export function findClaims(
 }
 
 function claimOfMention(
-  { meaning, negated, doubtful, latin }: Cue,
+  { meaning, negated, doubt }: Cue,
   isUsed: boolean
 ): Claim | undefined {
   const isBareThing =
     meaning.kind === 'interest' && meaning.form === 'thing' && !isUsed;
-  if (doubtful && (latin || isBareThing)) return undefined;
+  if (doubt === 'strong' || (doubt && isBareThing)) return undefined;
   if (meaning.kind === 'trait') {
     const positive = (meaning.level === 'high') !== negated;
     return { about: meaning.trait, positive, strength: STATED };

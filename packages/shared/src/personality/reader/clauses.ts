@@ -17,6 +17,23 @@ export function endsClause({ meaning: { kind } }: Cue): boolean {
   );
 }
 
+export const endsSentence = ({ meaning }: Cue) => meaning.kind === 'stop';
+
+/** The cues on one side of a cue, nearest first, short of the first boundary. */
+export function cuesUntil(
+  isBoundary: (cue: Cue) => boolean,
+  cues: readonly Cue[],
+  from: number,
+  direction: Direction
+): Cue[] {
+  const found: Cue[] = [];
+  for (let at = from + direction, cue; (cue = cues[at]); at += direction) {
+    if (isBoundary(cue)) break;
+    found.push(cue);
+  }
+  return found;
+}
+
 export const isJoiner = ({ meaning: { kind } }: Cue) =>
   kind === 'and' || kind === 'or';
 

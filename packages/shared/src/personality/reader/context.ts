@@ -1,6 +1,7 @@
-// Rereads the trait words whose neighbours give them a narrower sense.
+// Rereads the words whose neighbours give them a narrower sense.
 
 import type { Meaning } from '../vocabulary/entries';
+import { cuesUntil, endsClause, endsSentence, isObject } from './clauses';
 import type { Cue } from './cues';
 import type { Routine } from './times';
 
@@ -11,22 +12,65 @@ export function inContext(
   routines: readonly Routine[]
 ): Cue[] {
   const timed = new Set(routines.map(routine => routine.deeds[0]));
+  const offered = new Set(
+    cues.flatMap(({ meaning }, at) =>
+      meaning.kind === 'offered' ? clauseAround(cues, at) : []
+    )
+  );
   return cues.map((cue, at) => {
-    const { meaning } = cue;
-    if (meaning.kind !== 'trait') return cue;
     // "Lively at dusk" tells when the cat is up, not how lively it is.
-    if (meaning.trait === 'energy' && timed.has(cue)) {
-      return { ...cue, meaning: NOTHING };
-    }
-    const before = cue.distance <= 1 ? cues[at - 1]?.meaning : undefined;
-    if (meaning.trait !== 'affection' || !before) return cue;
-    // Affection aimed at cats, or at a heater, is not affection for people.
-    if (before.kind === 'topic' && before.topic === 'cats') {
-      return { ...cue, meaning: { ...meaning, trait: 'catSociability' } };
-    }
-    const isForThing =
-      before.kind === 'interest' &&
-      ['heater', 'window'].includes(before.interest);
-    return isForThing ? { ...cue, meaning: NOTHING } : cue;
+    const isTimedEnergy =
+      cue.meaning.kind === 'trait' &&
+      cue.meaning.trait === 'energy' &&
+      timed.has(cue);
+    const meaning = isTimedEnergy
+      ? NOTHING
+      : (playWithToy(cues, at) ?? aimedTrait(cues, at));
+    if (meaning) return { ...cue, meaning };
+    // That a bed was bought does not show that the cat took to it.
+    return offered.has(cue) ? { ...cue, doubt: cue.doubt ?? 'slight' } : cue;
   });
+}
+
+const clauseAround = (cues: readonly Cue[], at: number) => [
+  ...cuesUntil(endsClause, cues, at, -1),
+  ...cuesUntil(endsClause, cues, at, 1),
+];
+
+/** "Has toys but never plays" is about the toys, not about energy. */
+function playWithToy(cues: readonly Cue[], at: number): Meaning | undefined {
+  const meaning = cues[at]?.meaning;
+  if (meaning?.kind !== 'topic' || meaning.topic !== 'exercise') return;
+  const last = cuesUntil(endsSentence, cues, at, -1).find(isObject)?.meaning;
+  return last?.kind === 'interest' && last.interest === 'toy'
+    ? last
+    : undefined;
+}
+
+/** Warmth or coldness toward cats or things says nothing about people. */
+function aimedTrait(cues: readonly Cue[], at: number): Meaning | undefined {
+  const cue = cues[at];
+  if (cue?.meaning.kind !== 'trait' || cue.distance > 1) return;
+  const { trait, level } = cue.meaning;
+  const target = cues[at - 1]?.meaning;
+  if (
+    target?.kind === 'topic' &&
+    target.topic === 'cats' &&
+    trait === 'affection'
+  )
+    return { kind: 'trait', trait: 'catSociability', level };
+  if (target?.kind !== 'interest') return;
+
+  const { interest } = target;
+  if (level === 'high') {
+    const clings =
+      trait === 'affection' && ['heater', 'window'].includes(interest);
+    return clings ? NOTHING : undefined;
+  }
+  const snubs =
+    trait === 'affection' || (trait === 'appetite' && interest === 'plant');
+  const hasOwnVerb = cues[at - 2]?.meaning.kind === 'attitude';
+  return snubs && !hasOwnVerb && !cue.latin && target.form === 'thing'
+    ? { kind: 'shunned', interest }
+    : undefined;
 }

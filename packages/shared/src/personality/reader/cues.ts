@@ -14,8 +14,8 @@ export interface Cue {
   firstWord: string;
   /** Follows a word such as "always", which starts a new statement. */
   afterAdverb: boolean;
-  /** Near a negation that could not be placed, so best not trusted. */
-  doubtful: boolean;
+  /** A slight doubt silences a thing that is only named; a strong one, any mention. */
+  doubt: 'slight' | 'strong' | undefined;
 }
 
 export function findCues(
@@ -40,7 +40,7 @@ export function findCues(
       latin,
       firstWord,
       afterAdverb,
-      doubtful: false,
+      doubt: undefined,
     });
     distance = 0;
     afterAdverb = false;

@@ -80,8 +80,9 @@ function walk(
     walk(search, clauseEnd, at, at, spelled, skipped);
   }
   for (const guard of guards) {
-    if (matchesAt(text, guard.forbidden, at).length > 0) continue;
-    walk(search, guard.next, at, end, spelled, skipped);
+    const follows = matchesAt(text, guard.ahead, at).length > 0;
+    if (follows === guard.wanted)
+      walk(search, guard.next, at, end, spelled, skipped);
   }
   if (space) crossSpace(search, space, at, end, spelled, skipped);
   if (gap) crossGap(search, gap, at, end, spelled, skipped);

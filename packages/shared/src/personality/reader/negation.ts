@@ -3,7 +3,7 @@
 import { directionOf, endsClause, isJoiner, type Direction } from './clauses';
 import type { Cue } from './cues';
 
-const REACH = { latin: 4, ahead: 2, behind: 2 };
+const REACH = { latin: 4, ahead: 2, behind: 1.5 };
 const DOUBT_REACH = 6;
 
 /** The cues without their negations, which have become `negated` flags. */
@@ -33,12 +33,17 @@ function isBareDenial(cues: readonly Cue[], at: number): boolean {
   return closesClause(cues, at) && (before === 'thisCat' || before === 'now');
 }
 
-/** The negation may belong to an unknown verb that is about its neighbour. */
-function castDoubt(cues: readonly Cue[], at: number): void {
-  const near = cues[at]?.latin ? at + 1 : at - 1;
-  const neighbour = cues[near];
-  const distance = cues[Math.max(at, near)]?.distance ?? 0;
-  if (neighbour && distance <= DOUBT_REACH) neighbour.doubtful = true;
+/** The negation may belong to an unknown verb that is about a neighbour. */
+function castDoubt(cues: readonly Cue[], from: number): void {
+  const next = cues[from + 1];
+  if (cues[from]?.latin && next && next.distance <= DOUBT_REACH)
+    next.doubt = 'strong';
+  for (let at = from - 1, cue; (cue = cues[at]); at--) {
+    const { kind } = cue.meaning;
+    if (kind === 'stop' || (cues[at + 1]?.distance ?? 0) > DOUBT_REACH) return;
+    cue.doubt ??= 'slight';
+    if (!endsClause(cue) && kind !== 'thisCat' && kind !== 'attitude') return;
+  }
 }
 
 function deniedFrom(

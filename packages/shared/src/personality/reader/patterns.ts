@@ -19,7 +19,8 @@ export interface Branches {
   gap: Node | undefined;
   clauseStart: Node | undefined;
   clauseEnd: Node | undefined;
-  guards: { forbidden: Node; next: Node }[];
+  /** What must follow (`>`) or must not (`!`) for a pattern to go on. */
+  guards: { ahead: Node; wanted: boolean; next: Node }[];
   /** Of the patterns that end here, the first listed. */
   ending: Ending | undefined;
 }
@@ -67,7 +68,8 @@ export function compile(vocabulary: readonly Entry[]): Node {
     else if (sign !== ',' && group) {
       nextBar[group.lastBar] = at;
       group.lastBar = at;
-      if (sign === ')' && source[group.start - 1] === '!') guardEnds.add(at);
+      const prefix = source[group.start - 1];
+      if (sign === ')' && (prefix === '!' || prefix === '>')) guardEnds.add(at);
     } else {
       const pattern = source.slice(positions[positions.length - 1], at + 1);
       throw new Error(`Unbalanced brackets in the pattern "${pattern}"`);
@@ -85,7 +87,7 @@ const tidy = (patterns: string) =>
     .replace(/\|\n */g, '|')
     .replace(/, |\n */g, ',')
     .replace(/ ~ /g, '~')
-    .replace(/ (?=[!$])/g, '');
+    .replace(/ (?=[!>$])/g, '');
 
 const nodeAt = (program: Program, positions: number[]): Node => ({
   program,
@@ -130,8 +132,10 @@ function grow(branches: Branches, program: Program, at: number): void {
     case ',':
       return addEnding(branches, program, at);
     case '!':
+    case '>':
       branches.guards.push({
-        forbidden: nodeAt(program, [at + 1]),
+        ahead: nodeAt(program, [at + 1]),
+        wanted: sign === '>',
         next: nodeAt(program, [groupEnd(program, at + 1) + 1]),
       });
       return;

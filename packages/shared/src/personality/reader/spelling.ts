@@ -1,13 +1,29 @@
-// Mends a long English word that is one slip of the finger from a keyword.
+// Mends an English word that is one slip of the finger from a keyword.
 
-import { OFTEN_MISSPELLED } from '../vocabulary/en/wordForms';
+import { OFTEN_JUMBLED, OFTEN_MISSPELLED } from '../vocabulary/en/wordForms';
 import { once } from './once';
 
 const SHORTEST = 6;
 
 const keywords = once(() => OFTEN_MISSPELLED.split(/\s+/));
 
+const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
+
+const jumbles = once(() => {
+  const words = new Map<string, string>();
+  for (const word of OFTEN_JUMBLED.split(/\s+/)) {
+    words.set(undoubled(word), word);
+    for (let at = 1; at < word.length - 1; at++) {
+      const pair = word.charAt(at + 1) + word.charAt(at);
+      words.set(undoubled(word.slice(0, at) + pair + word.slice(at + 2)), word);
+    }
+  }
+  return words;
+});
+
 export function respell(word: string): string {
+  const unjumbled = jumbles().get(undoubled(word));
+  if (unjumbled) return unjumbled;
   if (word.length < SHORTEST) return word;
   return keywords().find(keyword => isOneSlipApart(word, keyword)) ?? word;
 }

@@ -1,6 +1,7 @@
 // Decides which cues describe this cat as it is, and which describe its
 // past, a false impression, another animal or the owner.
 
+import type { Meaning } from '../vocabulary/entries';
 import type { Verdict } from './attitudes';
 import { endsClause } from './clauses';
 import type { Cue } from './cues';
@@ -56,6 +57,7 @@ export function findStandings(
     if (kind === 'seeming') seeming = true;
     if (kind === 'seemed') standings.fill('void', clauseStart);
     if (kind === 'someoneElse') aboutOther = true;
+    if (kind === 'bystander' && turnsToThisCat(kinds, at)) aboutOther = true;
     if (kind === 'otherCat' && !objects.has(at)) aboutOther = true;
     if (kind === 'thisCat') aboutOther = cue.firstWord === otherPronoun;
     if (kind === 'now' || kind === 'noLonger') tense = 'present';
@@ -71,4 +73,10 @@ export function findStandings(
     standings.push(aboutOther || seeming || isName ? 'void' : tense);
   });
   return standings;
+}
+
+/** 妹妹 may be this cat's pet name, unless the writer then turns to this cat. */
+function turnsToThisCat(kinds: readonly Meaning['kind'][], from: number) {
+  const turn = kinds.indexOf('thisCat', from);
+  return turn > from && turn <= kinds.indexOf('stop', from) + 1;
 }

@@ -39,11 +39,21 @@ export const isHan = (key: string) => key >= '\u3400' && key <= '\u9fff';
 /** The key of one lower-case Latin word, or of one other character. */
 export function keyOf(written: string): string {
   if (isLatin(written)) return wordForms().get(written) ?? stem(written);
-  if (isHan(written)) return sify(written);
+  if (isHan(written)) return simplified(written);
   const kana = isKatakana(written)
     ? shift(written, KATAKANA_TO_HIRAGANA)
     : written;
   return SMALL_KANA.includes(kana) ? shift(kana, 1) : kana;
+}
+
+// The converter is slow when called for one character at a time.
+const simplifiedSoFar = new Map<string, string>();
+
+function simplified(character: string): string {
+  let key = simplifiedSoFar.get(character);
+  if (key === undefined)
+    simplifiedSoFar.set(character, (key = sify(character)));
+  return key;
 }
 
 const shift = (character: string, by: number) =>

@@ -41,6 +41,8 @@ export type Marker =
   | 'thisCat'
   | 'otherCat'
   | 'someoneElse'
+  | 'bystander'
+  | 'offered'
   | 'awake'
   | 'unrelated';
 
@@ -57,6 +59,7 @@ export type Meaning =
       attitude: Attitude;
       side: Side;
       state?: 'asleep' | 'playing';
+      isSign?: true;
     }
   | { kind: 'negation'; side: Side }
   | { kind: 'time'; parts: DayPart[]; awake?: true }
@@ -109,6 +112,12 @@ export const attitude = (
   side: Side,
   patterns: string
 ): Entry => ({ meaning: { kind: 'attitude', attitude: name, side }, patterns });
+
+/** A tick or a cross, which a writer may put on either side of an item. */
+export const sign = (name: Attitude, patterns: string): Entry => ({
+  meaning: { kind: 'attitude', attitude: name, side: 'behind', isSign: true },
+  patterns,
+});
 
 /** Verbs of rest: they use a place, and make no time of day an active one. */
 export const sleeping = (side: Side, patterns: string): Entry => ({

@@ -1,21 +1,20 @@
 // Emoji and signs, which mean the same in every language.
 
-import { attitude, hint, marker, thing, type Entry } from './entries';
+import { hint, marker, sign, thing, topic, type Entry } from './entries';
 
 export const SYMBOLS: Entry[] = [
   marker('colon', ':, =, →, 】'),
   marker('and', '&, +, /, ・, ·'),
   marker('late', '🌈, 👼, 🕊, 🪽, 🕯'),
-  attitude(
+  sign(
     'like',
-    'behind',
-    '⭕, ○, ◯, ◎, ✅, ✔, ✓, 👍, ❤, ♥, ♡, 💕, 💖, 😍, 😻, 🥰, 💯'
+    '⭕, 〇, √, ☑, 🆗, 👌, 🩷, 💗, ○, ◯, ◎, ✅, ✔, ✓, 👍, ❤, ♥, ♡, 💕, 💖, 😍, 😻, 🥰, 💯'
   ),
-  attitude(
+  sign(
     'dislike',
-    'behind',
-    '❌, ✖, ✕, ✗, ✘, ×, ❎, 🚫, ⛔, 👎, 🙅, 💔, 😾, 😡'
+    '❌, ☒, ╳, 🆖, 🙀, 😱, 🤢, 😒, ✖, ✕, ✗, ✘, ×, ❎, 🚫, ⛔, 👎, 🙅, 💔, 😾, 😡'
   ),
+  topic('food', '🍗, 🍖, 🐟, 🥫, 🍚'),
   thing('box', '📦'),
   thing('sofa', '🛋'),
   thing('window', '🪟'),

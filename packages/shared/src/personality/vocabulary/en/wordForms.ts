@@ -6,7 +6,11 @@ export const UNSTEMMED = `playful loving lovely lively living evening boxing
   scarcely nightly daring trying used affectionate likely lately bedding
   outgoing retiring demanding cuddly snuggly wired tired bored boring fearful
   hateful restless mostly nearly collected composed driven forward curiously
-  sunning watering named cats pets pats rubs laps petted petting relaxed`;
+  sunning watering named cats pets pats rubs laps petted petting relaxed quite
+  ferns restful packaging trusting doting adoring guarded retiring
+  exhausting communicative tanning animated excitable spirited bashful angelic
+  dutiful mannerly vegetation elevation vitality dreadful singes singed raring
+  mousy disdainful untouchable personality`;
 
 /** Irregular forms, contractions and common misspellings, as `form:word`. */
 export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
@@ -20,6 +24,7 @@ export const RESPELLED = `slept:sleep sat:sit ate:eat eaten:eat ran:run
   found:find knew:know lost:lose sent:send shot:shoot fled:flee saw:see
   has:have had:have having:have mice:mouse shelves:shelf leaves:leave
   bookshelves:bookshelf feet:foot children:child evenings:evening
+  glued:glue bitten:bite sung:sing withdrew:withdraw wove:weave
   himself:self herself:self itself:self themselves:self hisself:self
   n:and w:with luv:love luvs:love lub:love lubs:love wuvs:love loaves:loaf
   favourite:favorite favourites:favorite fave:favorite fav:favorite
@@ -56,4 +61,11 @@ export const OFTEN_MISSPELLED = `affectionate energetic hyperactive lethargic
   sunbeam sunbeams sunshine sunlight sunbathing sunbathes radiator fireplace
   scratching faucet fountain houseplants wrestling wrestles zoomies grooming
   kneading kneads biscuits climbing obsessed terrified strangers favorite
-  afternoon midnight`;
+  afternoon midnight sunbathes
+  ravenous sociable boisterous`;
+
+/** Too near other words for that: only swapped or doubled letters are mended. */
+export const OFTEN_JUMBLED = `loves likes hates sleeps being timid brave lazy shy
+  picky fussy greedy hungry chatty noisy vocal aloof clingy cuddly needy hyper
+  cheeky boxes water plants couch sofa toys heater petted petting tower
+  morning night evening never lively active scared friendly grooms climbs`;
