@@ -63,16 +63,18 @@ export function findVerdicts(cues: readonly Cue[]): Verdict[] {
     if (cue.meaning.kind !== 'attitude') return;
     const { attitude, side } = cue.meaning;
     const favourable = UNFAVOURABLE.has(attitude) === cue.negated;
-    const stance = { source, attitude, favourable };
     const direction = directionOf(side);
-    for (const object of objectsOf({
-      ...stance,
+    const search = {
+      source,
+      attitude,
+      favourable,
       cues,
       cue,
       direction,
       taken,
-    })) {
-      if (!cues[object]?.negated) add({ ...stance, object });
+    };
+    for (const object of objectsOf(search)) {
+      if (!cues[object]?.negated) add({ object, source, attitude, favourable });
     }
   });
   return verdicts;

@@ -1,7 +1,13 @@
 // Rereads the words whose neighbours give them a narrower sense.
 
 import type { Meaning } from '../vocabulary/entries';
-import { cuesUntil, endsClause, endsSentence, isObject } from './clauses';
+import {
+  cuesUntil,
+  endsClause,
+  endsSentence,
+  isObject,
+  isPlainVerb,
+} from './clauses';
 import type { Cue } from './cues';
 import type { Routine } from './times';
 
@@ -28,7 +34,8 @@ export function inContext(
       : (playWithToy(cues, at) ?? aimedTrait(cues, at));
     if (meaning) return { ...cue, meaning };
     // That a bed was bought does not show that the cat took to it.
-    return offered.has(cue) ? { ...cue, doubt: cue.doubt ?? 'slight' } : cue;
+    const isDoubtful = offered.has(cue) && !isThenUsed(cues, at);
+    return isDoubtful ? { ...cue, doubt: cue.doubt ?? 'slight' } : cue;
   });
 }
 
@@ -36,6 +43,12 @@ const clauseAround = (cues: readonly Cue[], at: number) => [
   ...cuesUntil(endsClause, cues, at, -1),
   ...cuesUntil(endsClause, cues, at, 1),
 ];
+
+/** "We bought a heated pad and she lives on it." */
+function isThenUsed(cues: readonly Cue[], at: number): boolean {
+  const rest = cuesUntil(endsSentence, cues, at, 1);
+  return rest.some(isPlainVerb) && !rest.some(isObject);
+}
 
 /** "Has toys but never plays" is about the toys, not about energy. */
 function playWithToy(cues: readonly Cue[], at: number): Meaning | undefined {

@@ -7,8 +7,9 @@ const PUSH =
   '(knock|nock|push|swat|bat|swipe|shove|nudge|sweep|smack|yeet|flick|tip|slide|tap|whack|boop|paw|throw)';
 const STUFF =
   '(thing|stuff|object|item|everything|anything|glass|cup|mug|pen|vase|ornament|drink|phone|remote|shit|crap)';
-const RUN =
-  '(run|race|tear|sprint|dash|zip|bolt|gallop|charge|fly|dart|thunder|barrel|rocket|speed|careen|hurtle|rip|bomb|whizz|scamper|stampede|leg it|hare|pelt|career|streak|whiz|blast|skid|skitter|scoot|rampage|bound|shoot|whirl|crash|belt|scramble)';
+const RUN = `(run|race|tear|sprint|dash|zip|bolt|gallop|charge|fly|dart|thunder|barrel|rocket|
+  speed|careen|hurtle|rip|bomb|whizz|scamper|stampede|leg it|hare|pelt|career|streak|whiz|
+  blast|skid|skitter|scoot|rampage|bound|shoot|whirl|crash|belt|scramble)`;
 const SPOT = '(belly|tummy|chin|ear|head|back|cheek|butt|bum|neck|face|booty)';
 
 export const ACTIVITIES: Entry[] = [
@@ -26,7 +27,8 @@ export const ACTIVITIES: Entry[] = [
     (send|launch) ${STUFF}, (break|smash|shatter) ~ (mug|glass|vase|cup)
     (clear|sweep|empty) (every|any)? (surface|mantel|mantelpiece|dresser)
     (edge|inch|ease|scoot|hook|drop) ${STUFF} ~ (off|edge), ${PUSH} ~ (to|toward|over) the edge
-    watch (it|them|thing) (fall|drop), knocker (over|off), not leave ${STUFF} on (table|counter|desk)`
+    watch (it|them|thing) (fall|drop), knocker (over|off), not leave ${STUFF} on (table|counter|desk)
+    ${PUSH} ~ (onto|to) (carpet|rug|tile)`
   ),
   act(
     'wrestling',
@@ -73,7 +75,7 @@ export const ACTIVITIES: Entry[] = [
     (wash|clean|lick) ~ (head|nose|ear) to (toe|tail), (spend|take) ~ (wash|lick|clean)
     (wash|bathe) (often|daily|meticulously|obsessively|endlessly|thoroughly|carefully)
     (daily|morning|lengthy|careful|full) (wash|toilette), personal hygiene, (tend|attend|see) to (coat|fur), wash $
-    keep ~ (spotless|immaculate|pristine|gleam|glossy)`
+    keep ~ (spotless|immaculate|pristine|gleam|glossy), (wash|clean) (behind|between) (ear|toe)`
   ),
   act(
     'kneading',

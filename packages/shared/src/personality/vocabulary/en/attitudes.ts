@@ -63,7 +63,14 @@ export const ATTITUDES: Entry[] = [
     (never|not) (see|understand|get) the (point|appeal) of, look (straight|right)? through, no desire (to|for)
     (never|not) (warm|take a liking) to, (walk|step|go) around the, care (nothing|little) (for|about)
     (bad|hopeless|useless|rubbish|terrible|no good) at, think little of
-    (sit|sits) out (of)? >(wrestle|fight|zoomies|rough), (no|zero) enthusiasm for, (never|not) in the mood for`
+    (sit|sits) out (of)? >(wrestle|fight|zoomies|rough), (no|zero) enthusiasm for, (never|not) in the mood for
+    (scream|howl|yowl|wail|shriek|hiss|growl|hide|freak out|fight|struggle|sulk|walk off|walk away|
+      disappear) (blue murder|the house down)? (when|if|whenever|at the (sight|sound|mention) of) !(i|we|hungry|
+      left|alone|dinner|food|the bowl|his bowl|her bowl|he want|she want)
+    (jump|hop|climb|leap|scramble|get) (straight|right|immediately) (back)? (out of|off|down from), jump off
+    (anywhere|everywhere|everything|anything) (except|other than|apart from) (in|on|for)?
+    (anywhere|everywhere|everything) but (in|on)?, than (in|on)
+    (nervous|uneasy|anxious|uncomfortable|tense|skittish) (around|about|near) >(height|water|the|box|toy|high|running)`
   ),
   attitude(
     'dislike',
@@ -90,7 +97,8 @@ export const ATTITUDES: Entry[] = [
     (he|she) not (care|bother) $, (is|are) (a)? (trap|threat), sworn enemy
     not (his|her) (forte|strong (suit|point)|bag|game|idea of fun|priority|department), (is|are) (an)? afterthought
     (is|are) (a)? chore, (is|are) too much (effort|work|bother), (not|never) (happen|occur|catch on|register) $
-    foreign concept, not on the (menu|agenda), (is|are) (wasted|lost)`
+    foreign concept, not on the (menu|agenda), (is|are) (wasted|lost), never (in|on) it $
+    (jump|hop|climb|get) (straight|right) (back)? (out|off|down) $`
   ),
   attitude(
     'fear',
@@ -113,7 +121,10 @@ export const ATTITUDES: Entry[] = [
     chew, eat, nibble, drink, visit, enter, approach, look at, glance at, set (foot|paw), step (in|on), hang out
     perch, guard, hog, claim, stay, spend, live (in|on), bother, mess with, dip, follow, find, squeeze (in|into), cram
     wedge, burrow, dive (in|into), nestle, settle (in|on|into), occupy, munch, gnaw, chomp, graze on, lap (at|from)
-    dabble, rake, shred, carry, bat (at|around), stalk, plonk, head (for|to), stand (in|on|under)`
+    dabble, rake, shred, carry, bat (at|around), stalk, plonk, head (for|to), stand (in|on|under)
+    (snuggle|cuddle|nuzzle) (up|down)? (into|in|under|on) !(lap|arm|my lap|my arm|my chest|my neck|me)
+    (snuggle|cuddle|cling) (up)? (to|with|against|by)? >((the|his|her|a) (radiator|heater|toy|blanket|hot|fire|
+      plush|stuffed|teddy|pillow))`
   ),
   playing('ahead', 'play (with|in), chase'),
   sleeping(

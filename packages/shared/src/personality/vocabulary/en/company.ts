@@ -100,7 +100,8 @@ export const COMPANY: Entry[] = [
     (single|solo) (cat|pet) (home|household)
     (go for|go after|pick on|terrorize|run off|feud with|clash with|scream at) ${OTHER_CATS}
     (sight|smell|whiff) of (${OTHER_CATS}|cat) ~ (hiss|growl|rage|fury)
-    ${OTHER_CATS} (need not apply|not welcome|stress|make (him|her) (hiss|angry|furious)), not do ${OTHER_CATS}`
+    ${OTHER_CATS} (need not apply|not welcome|stress|make (him|her) (hiss|angry|furious)), not do ${OTHER_CATS}
+    (boss|swat|smack|slap|chase|torment|intimidate) ${OTHER_CATS}`
   ),
   topic('cats', OTHER_CATS),
   attitude(

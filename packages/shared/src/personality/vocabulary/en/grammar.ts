@@ -46,7 +46,8 @@ export const GRAMMAR: Entry[] = [
     it (when|if) (i|you|we|people|anyone|someone), now (too|as well|still|even more), (even|still) now
     now (he|she) still, there (is)? (not|no) (a|one|single)? >(box|plant|shelf|toy|sunbeam|cupboard|lap)
     in (the|this) house (he|she) (have)? (not|never)
-    (when|once|as soon as) >(the sun|night|evening|dusk|dawn|morning), if (ever|at all)`
+    (when|once|as soon as) >(the sun|night|evening|dusk|dawn|morning), if (ever|at all)
+    (before|after|until) >(bedtime|lunch|noon|dark|nightfall|daybreak)`
   ),
   marker('and', 'and, plus, as well as, along with, including'),
   marker('or', 'or, nor, let alone'),
@@ -97,7 +98,7 @@ export const GRAMMAR: Entry[] = [
     rainbow bridge, cross the bridge, miss (him|her|you), in (loving)? memory, (my|our) late, no longer with us
     put to sleep, in heaven, (we|i) lose (him|her), (leave|lose) (us|him|her) (last|in|this|at)
     (is|been) go (now|for|since), (feel|is|so|sit) empty, (i|we) (still)? miss, dearly (miss|depart), angel now
-    gained wings, put down last, sleep tight, forever in`
+    gained wings, put down last, sleep tight, forever in, (my|our) angel $`
   ),
   marker(
     'seeming',

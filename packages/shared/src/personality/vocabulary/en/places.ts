@@ -29,7 +29,8 @@ export const PLACES: Entry[] = [
     (cat|activity|play) (gym|center|centre|castle), climbing (post|pole|shelf)
     (high|tall|top) (bookcase|bookshelf|cupboard|cabinet|wardrobe|bunk|step|branch|seat), lookout, crow nest, summit
     aloft, overhead, rafter, (up|near|by) the ceiling, top of (the)? (curtain|stair|ladder|thing|everything), ladder
-    off the ground, (tree|high) dweller, elevation, ${TALL} top`
+    off the ground, (tree|high) dweller, elevation, ${TALL} top, curtain (pole|rail|rod), pelmet, roost
+    (wardrobe|cupboard|fridge) top`
   ),
   act(
     'tree',

@@ -44,7 +44,7 @@ export const TEMPERAMENT: Entry[] = [
     (sleep|nap|snooze|doze|lounge|lie around|laze) ${ALL_THE_TIME}, (sleep|nap) ~ hours a day
     (always|mostly|just|only) (asleep|sleep $|nap $), (barely|hardly|rarely|never) move !(from|off), not move much
     not do much, (love|like|live) (to|for)? (sleep|nap) $, nothing but (sleep|nap)
-    (lie|laze|lounge|loaf) (around|about) $, take it easy, not be bothered to (move|get up|play), rather (sleep|nap)
+    (lie|laze|lounge|loaf) (around|about) $, take it easy, not be bothered to (move|get up|play)
     energy of a ~ (sloth|potato|rock|brick|slug), energy (level)? (low|zero|none), restful, listless, torpid
     somnolent, snoozy, sleepy head, docile, tranquil, serene, lazy (lump|bum), loafer, idler, slacker, sluggard
     sleeper, dormouse, slowcoach, do (literally|absolutely)? nothing (all day|$), slow (right|way) down
@@ -55,11 +55,11 @@ export const TEMPERAMENT: Entry[] = [
     (sleep|nap) (for)? (18|19|20|22|23|eighteen|twenty) hour, (never|not) in a (hurry|rush), slow (lane|motion)
     (two|one) speed, low (battery|power|gear), energy of a (houseplant|doormat|cushion|sock|stone)
     sleep and (little|not much|nothing) else, (barely|hardly) a pulse
-    rather (snooze|doze|lounge|lie|sleep|nap) (than (play|move|run))?
     (take|live) life (at a (stroll|crawl)|slow|slowly|easy), (mode|setting|state) (asleep|off)
     (rarely|seldom|hardly) (see)? (upright|vertical|conscious)
     (tire|tired|worn out|exhaust) (after|by) (one|two|a minute|walk), (get up|move) (only|just) (for|to)
-    idea of exercise, (make|makes) (a)? sloth look, life is one long nap`
+    idea of exercise, (make|makes) (a)? sloth look, life is one long nap
+    rather (snooze|doze|lounge|sleep|nap) ($|than (play|move|run|do))`
   ),
   topic(
     'exercise',
@@ -85,7 +85,8 @@ export const TEMPERAMENT: Entry[] = [
     (say hello|say hi|introduce self) to, (check out|sniff|supervise|investigate|interrogate) ${GUEST}
     first to (investigate|explore|greet|check|meet), (sleep|sit) through (firework|thunder|storm)
     (at home|settle in) (anywhere|immediately|within|right away), stand (his|her) ground, answer the door
-    into every (cupboard|corner|bag), (not|never) (run|hide) from (anything|anyone|${GUEST})`
+    into every (cupboard|corner|bag), (not|never) (run|hide) from (anything|anyone|${GUEST}), stout hearted
+    (made|heart) of steel, game for anything, up for anything`
   ),
   low(
     'boldness',
@@ -108,7 +109,7 @@ export const TEMPERAMENT: Entry[] = [
     (take|need) ~ to (come out|warm up|trust|feel safe), need a patient, only come out (when|once|after)
     ${GUEST} (think|doubt) ~ (exist|imaginary|cat), (in|into) hiding, lack confidence
     hide from (everyone|people|anyone|everybody|everything), (leap|jump) out of (fur|skin)
-    (jump|startle|flinch) (at|when|if) !(chance|toy), (run|hide) (at|from) (own)? shadow
+    (run|hide) (at|from) (own)? shadow
     (think|convinced|sure) ~ out to get (him|her), (keep|stay) out of sight, nowhere to be (see|find)`
   ),
   topic('strangers', `${GUEST}, new (thing|place|situation)`),
@@ -135,7 +136,8 @@ export const TEMPERAMENT: Entry[] = [
     trash the (house|place), (no|zero) (respect for rule|remorse|manner), test (my|our)? (limit|patience)
     nothing is safe $, if it (forbidden|not allow|off limits), (do|does) (exactly)? (what|the opposite) ~ (not|told)
     no means (nothing|yes|go), (look|stare) (me|you) (dead|right|straight)? in the eye
-    (not|never) be (trust|left unsupervised), (keep|keeps) (me|us) on toe, (criminal|police) record, repeat offender`
+    (not|never) be (trust|left unsupervised), (keep|keeps) (me|us) on toe, (criminal|police) record, repeat offender
+    pirate, rule (mean nothing|not apply)`
   ),
   low(
     'mischief',
@@ -149,7 +151,7 @@ export const TEMPERAMENT: Entry[] = [
     know (and follow)? the rule, (respect|stick to|keep to) (house)? rule
     (never|not) (touch|get into|steal|chew) (anything|thing), (never|not) (once)? (step|put paw) out of line
     (never|not) (need|have) (to)? (scold|tell off), (never|not) (be)? (scold|tell off), little angel, easiest cat
-    model (pet|tenant|student|resident|houseguest)`
+    model (pet|tenant|student|resident|houseguest), mild mannered, demure, prim and proper, decorous`
   ),
 
   high(
@@ -183,7 +185,8 @@ export const TEMPERAMENT: Entry[] = [
     eat the (bowl|plate|dish), (act|behave|cry) (like|as if) (he|she) (starve|never eat|not eat)
     (first|early) (to|at|in line for) (bowl|dinner|breakfast|meal)
     (stomach|belly) (is)? (a)? (clock|bottomless|never full), (lock|hide) (up|away)? (the)? (bread|food|butter)
-    (eat|eaten) (me|us) (bankrupt|poor)`
+    (eat|eaten) (me|us) (bankrupt|poor)
+    eat like (a)? (wolf|lion|hog|bear|beast|trucker|teenager|gannet|linebacker|lumberjack)`
   ),
   low(
     'appetite',
@@ -208,7 +211,8 @@ export const TEMPERAMENT: Entry[] = [
     (rarely|never|seldom) hungry, sniff (at)? (${FOOD}|bowl) and (leave|walk), same (${FOOD}|flavor|flavour) twice
     graze $, (dainty|meager|meagre|feeble|weak|fickle|minimal|fussy|picky|slight) appetite, half (of)? ${FOOD}
     (throw|thrown) (away|out) ~ ${FOOD}, (${FOOD}|bowl) (sit|go) (untouched|uneaten|stale), uneaten
-    (take|last) all day to (eat|finish), (sniff|inspect) ~ (bury|cover) (it|${FOOD}), (just|only) nibble $`
+    (take|last) all day to (eat|finish), (sniff|inspect) ~ (bury|cover) (it|${FOOD}), (just|only) nibble $, abstemious
+    skip ${FOOD}`
   ),
   topic(
     'food',
@@ -252,6 +256,6 @@ export const TEMPERAMENT: Entry[] = [
     without (make)? (sound|peep), (rarely|seldom|hardly|never|barely) (speak|use voice|open mouth|pipe up)
     no sound come out, in silence, ${MEOW} (maybe|about|only|exactly)? (once|twice|three time) in
     hear (him|her) ${MEOW} (maybe|about|only|exactly)? (once|twice)
-    (forget|never know|hardly know|not know) (he|she) (there|around|in the room)`
+    (forget|never know|hardly know|not know) (he|she) (there|around|in the room), tongue tied, reticent, laconic`
   ),
 ];
