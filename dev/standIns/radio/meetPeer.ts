@@ -6,9 +6,10 @@ import {
 } from '@pawchime/shared/encounters/friendship';
 import { STREET_CATS } from '@pawchime/shared/encounters/streetCats/kinds';
 import {
+  chooseLeaver,
   mayVisit,
   meetingIdOf,
-  rollVisit,
+  offersFirst,
 } from '@pawchime/shared/nearby/visits';
 import { SECOND } from '@pawchime/shared/time/localTime';
 import type { Phone } from '../phone';
@@ -23,6 +24,10 @@ const THEIR_CATS = STREET_CATS.map(({ look }) => ({
   isAngel: false,
   visitEndsAt: null,
 }));
+
+/** The cat that is offered whatever cats the other side has. */
+const rollVisit: typeof chooseLeaver = (installSeed, meeting, cats) =>
+  offersFirst(meeting) ? chooseLeaver(installSeed, meeting, cats) : undefined;
 
 /**
  * Returns the peer's nickname. The app has no switch that forces a roll, but a

@@ -16,6 +16,9 @@ import type { Clock } from '../platform/system/types';
 
 type Target = Pick<AlarmPlan, 'type' | 'target'>;
 
+const DATE = { month: 'short', day: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
 export function createFormat(
   t: TFunction,
   { units }: Pick<Settings, 'units'>,
@@ -52,15 +55,11 @@ export function createFormat(
     amount,
     target,
     alarmName: (alarm: AlarmPlan) => alarm.label || target(alarm),
-    time: (at: number) => moment(at, { hour: 'numeric', minute: '2-digit' }),
-    date: (at: number) => moment(at, { month: 'short', day: 'numeric' }),
-    dateTime: (at: number) =>
-      moment(at, {
-        month: 'short',
-        day: 'numeric',
-        hour: 'numeric',
-        minute: '2-digit',
-      }),
+    time: (at: number) => moment(at, TIME),
+    date: (at: number) => moment(at, DATE),
+    dateTime: (at: number) => moment(at, { ...DATE, ...TIME }),
+    fullDateTime: (at: number) =>
+      moment(at, { year: 'numeric', ...DATE, ...TIME }),
 
     duration(ms: number): string {
       const total = Math.max(1, Math.round(ms / MINUTE));

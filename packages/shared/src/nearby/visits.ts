@@ -62,7 +62,3 @@ export function chooseLeaver<Cat extends Resident>(
   const random = createRandom(installSeed, hashOf(meetingIdOf(meeting)));
   return pick(random, cats.filter(mayVisit));
 }
-
-/** The cat that is offered whatever cats the peer has. */
-export const rollVisit: typeof chooseLeaver = (installSeed, meeting, cats) =>
-  offersFirst(meeting) ? chooseLeaver(installSeed, meeting, cats) : undefined;

@@ -17,7 +17,7 @@ export interface NoteAction {
   title: string;
 }
 
-/** Title and body are plain text. Actions run without opening the app. */
+/** Title and body are plain text. Only Again on iOS opens the app. */
 export interface Note {
   /** Posting an id that is already shown replaces it. */
   id: string;

@@ -1,6 +1,6 @@
 // Sets a new alarm, or an out-and-back pair, or changes an existing one.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { ALARM_TYPES, type AlarmType } from '@pawchime/shared/alarms/alarm';
 import { targetText } from '@pawchime/shared/alarms/target';
 import { useState } from 'react';
@@ -50,7 +50,7 @@ export default function AlarmEditorScreen({
     repeat: false,
   };
   const { control, formState, handleSubmit, setValue, watch } = useForm({
-    resolver: zodResolver(alarmFormSchema(units)),
+    resolver: standardSchemaResolver(alarmFormSchema(units)),
     defaultValues: {
       type: start.type,
       target: targetText(start.target, start.type, units),

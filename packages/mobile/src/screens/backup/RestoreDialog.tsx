@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { useServices } from '../../context/ServicesContext';
 import type { State } from '../../db/state';
+import { useFormat } from '../../hooks/useFormat';
 import type { Backup, SavedTables } from '../../services/backup/backup';
 
 interface Props {
@@ -14,7 +15,8 @@ interface Props {
 
 export default function RestoreDialog({ backup, ...answers }: Props) {
   const { t } = useTranslation();
-  const { clock, store } = useServices();
+  const { store } = useServices();
+  const format = useFormat();
 
   function describe(
     { cats, rooms, souvenirs }: State | SavedTables,
@@ -29,24 +31,11 @@ export default function RestoreDialog({ backup, ...answers }: Props) {
     ].join(' · ');
   }
 
-  const date = t('common.moment', {
-    at: new Date(backup.savedAt),
-    formatParams: {
-      at: {
-        year: 'numeric',
-        month: 'short',
-        day: 'numeric',
-        hour: 'numeric',
-        minute: '2-digit',
-        timeZone: clock.timeZone(),
-      },
-    },
-  });
   return (
     <ConfirmDialog
       title={t('backup.confirmTitle')}
       body={t('backup.confirmBody', {
-        date,
+        date: format.fullDateTime(backup.savedAt),
         theirs: describe(backup.tables, backup.tables.odometer[0]?.steps),
         ours: describe(store.get(), store.get().odometer.steps),
       })}

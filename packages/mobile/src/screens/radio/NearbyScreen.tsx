@@ -1,6 +1,6 @@
 // Nearby: the switch and the nickname, then who is near and who is visiting.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { nicknameSchema } from '@pawchime/shared/nearby/messages';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ export default function NearbyScreen() {
   const isOn = useStore(state => state.settings.nearbyOn);
   const nickname = useStore(state => state.settings.nickname);
   const { control, formState, handleSubmit, reset } = useForm({
-    resolver: zodResolver(nearbyFormSchema),
+    resolver: standardSchemaResolver(nearbyFormSchema),
     defaultValues: { nickname },
   });
 

@@ -1,6 +1,6 @@
 // Sets the stride, by typing it or by taking what GPS measured on a walk.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   measuredStride,
   readStride,
@@ -38,7 +38,7 @@ export default function StrideScreen() {
   );
   const [isFinished, setIsFinished] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(strideFormSchema),
+    resolver: standardSchemaResolver(strideFormSchema),
     defaultValues: { strideCm: String(strideCm) },
   });
 

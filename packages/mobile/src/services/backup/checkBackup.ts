@@ -13,6 +13,7 @@ import { z } from 'zod';
 import { hasOneRow, TABLES } from '../../db/state';
 import { MAX_CUSTOM_CATS } from '../cats/catService';
 import { Refusal } from '../core/refusal';
+import { MAX_ROOMS } from '../rooms/roomService';
 import {
   SAVED_TABLES,
   type Backup,
@@ -22,7 +23,6 @@ import {
 import { rowSchemaOf, timeSchema } from './rowSchemas';
 import { isPng } from './sprites';
 
-const MAX_ROOMS = 20;
 const MOST_CATS = {
   custom: MAX_CUSTOM_CATS,
   street: STREET_CATS.length,

@@ -10,7 +10,7 @@ import type { Core } from '../core/core';
 import { Refusal } from '../core/refusal';
 import { createFurnitureService } from './furnitureService';
 
-const MAX_ROOMS = 20;
+export const MAX_ROOMS = 20;
 
 export const roomPlanSchema = z.object({
   name: nameSchema,

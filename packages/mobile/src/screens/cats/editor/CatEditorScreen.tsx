@@ -1,6 +1,6 @@
 // Makes a new cat or changes one, under a preview that stays in view.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export default function CatEditorScreen({
   const [exit, setExit] = useState<'back' | 'toRoom'>();
 
   const form = useForm({
-    resolver: zodResolver(catFormSchema),
+    resolver: standardSchemaResolver(catFormSchema),
     defaultValues: fieldsOf(store.get().cats[catId ?? '']),
   });
   const { formState, handleSubmit, setValue } = form;

@@ -1,6 +1,6 @@
 // Adds a room, or changes or removes one: its name, background and music.
 
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   BACKGROUND_IDS,
   type BackgroundId,
@@ -64,7 +64,7 @@ export default function RoomEditorScreen({ route }: ScreenProps<'RoomEditor'>) {
     ? { ...existing, name: roomName(existing, t) }
     : suggestedPlan(roomCount, t);
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(roomPlanSchema),
+    resolver: standardSchemaResolver(roomPlanSchema),
     defaultValues: start,
   });
   const [backgroundId, musicTrackId] = useWatch({
