@@ -167,7 +167,7 @@ test('the first room’s name follows the language until it is changed', async (
   await app.change({ language: 'ja' });
   await expect(app.role('radio', /^リビング/)).toBeVisible();
 
-  await app.button(/^おへやを編集/).click();
+  await app.button(/^部屋を編集/).click();
   await app.role('textbox', '名前').fill('ねこ部屋');
   await app.button('保存').click();
   await expect(app.role('radio', /^ねこ部屋/)).toBeVisible();

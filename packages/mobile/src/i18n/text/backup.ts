@@ -13,7 +13,7 @@ export default defineText({
     choose: 'Restore from a file',
     chooseHint: 'You see what it holds before anything changes.',
     notes:
-      'The file has no password, so anyone who has it can read it. A step counter has to be paired again on another phone.',
+      'The file goes into a folder you pick, such as Documents. It has no password, so anyone who has it can read it. A step counter has to be paired again on another phone.',
     confirmTitle: 'Replace everything with this backup?',
     confirmBody:
       'The backup of {{date}}:\n{{theirs}}\n\nThis phone now:\n{{ours}}\n\nWhat is on this phone will be gone for good.',
@@ -42,18 +42,19 @@ export default defineText({
       'The backup could not be saved there. Free some space, or choose another folder.',
   },
   'zh-Hant': {
-    headline: '把牠們好好收著',
+    headline: '把回憶好好收著',
     intro:
-      'Pawchime 不會把資料存到雲端。一個檔案就能裝下你的貓、手繪圖、房間、散步紀錄和設定，換手機也帶得走。',
+      'Pawchime 不會把資料存到雲端。一個檔案就能裝下你的貓咪、圖畫、房間、散步紀錄和設定，換手機也帶得走。',
     save: '儲存備份',
     working: '請稍候…',
     saved: '已儲存為 {{name}}。記得在這支手機以外的地方也留一份。',
     choose: '從檔案還原',
     chooseHint: '會先讓你確認內容，才開始還原。',
-    notes: '備份檔沒有密碼，拿到的人都能讀取。換手機後，計步器需要重新配對。',
+    notes:
+      '備份檔會存到你選的資料夾，例如「Documents」。檔案沒有密碼，拿到的人都能讀取。換手機後，計步器需要重新配對。',
     confirmTitle: '要用這份備份取代所有資料嗎？',
     confirmBody:
-      '{{date}} 的備份：\n{{theirs}}\n\n這支手機目前：\n{{ours}}\n\n這支手機上的資料會永久消失。',
+      '{{date}} 的備份：\n{{theirs}}\n\n這支手機目前：\n{{ours}}\n\n這支手機上的資料會永久刪除。',
     cats_other: '{{count, number}} 隻貓',
     rooms_other: '{{count, number}} 個房間',
     restore: '還原',
@@ -70,18 +71,19 @@ export default defineText({
     cannotWrite: '無法把備份存到那裡。請空出一些空間，或改選其他資料夾。',
   },
   'zh-Hans': {
-    headline: '把它们好好收着',
+    headline: '把回忆好好收着',
     intro:
-      'Pawchime 不会把数据存到云端。一个文件就能装下你的猫、手绘图、房间、散步记录和设置，换手机也带得走。',
+      'Pawchime 不会把数据存到云端。一个文件就能装下你的猫咪、图画、房间、散步记录和设置，换手机也带得走。',
     save: '保存备份',
     working: '请稍候…',
     saved: '已保存为 {{name}}。记得在这部手机以外的地方也留一份。',
     choose: '从文件恢复',
     chooseHint: '会先让你确认内容，再开始恢复。',
-    notes: '备份文件没有密码，拿到的人都能读取。换手机后，计步器需要重新配对。',
+    notes:
+      '备份文件会存到你选的文件夹，例如“Documents”。文件没有密码，拿到的人都能读取。换手机后，计步器需要重新配对。',
     confirmTitle: '要用这份备份替换所有数据吗？',
     confirmBody:
-      '{{date}} 的备份：\n{{theirs}}\n\n这部手机目前：\n{{ours}}\n\n这部手机上的数据将永久消失。',
+      '{{date}} 的备份：\n{{theirs}}\n\n这部手机目前：\n{{ours}}\n\n这部手机上的数据将永久删除。',
     cats_other: '{{count, number}} 只猫',
     rooms_other: '{{count, number}} 个房间',
     restore: '恢复',
@@ -104,14 +106,14 @@ export default defineText({
     save: 'バックアップを保存',
     working: 'お待ちください…',
     saved:
-      '{{name}} として保存しました。このスマホ以外の場所にもコピーしておきましょう。',
+      '{{name}}として保存しました。このスマホ以外の場所にもコピーしておきましょう。',
     choose: 'ファイルから復元',
     chooseHint: '中身を確認してから復元します。',
     notes:
-      'ファイルにパスワードはなく、持っている人はだれでも読めます。別のスマホでは、歩数計をペアリングし直してください。',
+      'ファイルは、選んだフォルダ（「Documents」など）に保存されます。パスワードはなく、持っている人はだれでも読めます。別のスマホでは、歩数計を登録し直してください。',
     confirmTitle: 'このバックアップですべて置きかえますか？',
     confirmBody:
-      '{{date}} のバックアップ：\n{{theirs}}\n\n今のこのスマホ：\n{{ours}}\n\nこのスマホの今のデータは、元に戻せません。',
+      '{{date}}のバックアップ：\n{{theirs}}\n\n今のこのスマホ：\n{{ours}}\n\n今のデータは削除され、元に戻せません。',
     cats_other: '猫{{count, number}}匹',
     rooms_other: '{{count, number}}部屋',
     restore: '復元する',

@@ -54,7 +54,7 @@ export default defineText({
   'zh-Hant': {
     introTitle: '自己做了計步器嗎？',
     introBody:
-      '配對自製的 ESP32 計步器，就能用它的步數讓鬧鐘響起。請打開電源，放在手機旁邊。',
+      '配對自製的 ESP32 計步器，鬧鐘就會依它的步數響起。請打開電源，放在手機旁邊。',
     scan: '搜尋計步器',
     stopScan: '停止搜尋',
     scanning: '搜尋中…',
@@ -69,7 +69,7 @@ export default defineText({
     disconnected: '未連線',
     unreadableBody:
       '計步器傳來的資料無法讀取，已經略過。如果一直發生，請檢查計步器的韌體。',
-    disconnectedBody: '計步器沒開，或是離得太遠。等它回來就會自動連線。',
+    disconnectedBody: '計步器沒開，或是離得太遠。開機並靠近手機就會自動連線。',
     reconnect: '立即重新連線',
     battery: '電量',
     percent: '{{value}}%',
@@ -81,13 +81,14 @@ export default defineText({
     phone: '手機',
     device: '計步器',
     phoneCounts: '目前由手機計步。',
-    deviceCounts: '目前由計步器計步。它停下來或沒帶在身上時，會改由手機接手。',
+    deviceCounts:
+      '目前由計步器計步。計步器停止或沒帶在身上時，會改由手機接手。',
     phoneStandsIn: '暫時由手機計步，計步器的步數再增加時就會換回來。',
     forget: '移除這個計步器',
     forgetTitle: '要移除這個計步器嗎？',
     forgetBody: '之後會由手機計步，已經走過的步數都會保留。',
     forgetConfirm: '移除',
-    bluetoothOff: '藍牙已關閉，請到手機的設定中開啟。',
+    bluetoothOff: '藍牙已關閉，請到手機的「設定」開啟。',
     bluetoothDenied: 'Pawchime 還沒有使用藍牙的權限。',
     allowBluetooth: '允許使用藍牙',
     noBluetooth: '這支手機不支援低功耗藍牙。其他功能都能照常使用。',
@@ -97,7 +98,7 @@ export default defineText({
   'zh-Hans': {
     introTitle: '自己做了计步器吗？',
     introBody:
-      '配对自制的 ESP32 计步器，就能用它的步数让闹钟响起。请打开电源，放在手机旁边。',
+      '配对自制的 ESP32 计步器，闹钟就会按它的步数响起。请打开电源，放在手机旁边。',
     scan: '搜索计步器',
     stopScan: '停止搜索',
     scanning: '正在搜索…',
@@ -111,8 +112,8 @@ export default defineText({
     unreadable: '数据无法读取',
     disconnected: '未连接',
     unreadableBody:
-      '计步器发来的数据无法读取，已被忽略。如果一直出现，请检查计步器的固件。',
-    disconnectedBody: '计步器没开，或者离得太远。等它回来就会自动连接。',
+      '计步器发来的数据无法读取，已忽略。如果一直出现，请检查计步器的固件。',
+    disconnectedBody: '计步器没开，或者离得太远。开机并靠近手机就会自动连接。',
     reconnect: '立即重新连接',
     battery: '电量',
     percent: '{{value}}%',
@@ -124,13 +125,14 @@ export default defineText({
     phone: '手机',
     device: '计步器',
     phoneCounts: '当前由手机计步。',
-    deviceCounts: '当前由计步器计步。它停下来或没带在身上时，会改由手机接替。',
+    deviceCounts:
+      '当前由计步器计步。计步器停止或没带在身上时，会改由手机接替。',
     phoneStandsIn: '暂时由手机计步，计步器的步数再增加时就会换回来。',
     forget: '移除这个计步器',
     forgetTitle: '要移除这个计步器吗？',
     forgetBody: '之后会由手机计步，已经走过的步数都会保留。',
     forgetConfirm: '移除',
-    bluetoothOff: '蓝牙已关闭，请在手机设置中打开。',
+    bluetoothOff: '蓝牙已关闭，请在手机的“设置”中开启。',
     bluetoothDenied: 'Pawchime 还没有使用蓝牙的权限。',
     allowBluetooth: '允许使用蓝牙',
     noBluetooth: '这部手机不支持低功耗蓝牙。其他功能都能照常使用。',
@@ -146,7 +148,7 @@ export default defineText({
     scanning: 'さがしています…',
     found: '近くの歩数計',
     noneFound:
-      '歩数計が見つかりませんでした。電源が入っていて、ほかの端末につながっていないことを確かめてから、もう一度さがしてください。',
+      '歩数計が見つかりませんでした。電源が入っていて、ほかのスマホにつながっていないことを確かめてから、もう一度さがしてください。',
     unnamed: '歩数計',
     pair: '登録',
     connecting: '接続しています…',
@@ -154,7 +156,7 @@ export default defineText({
     unreadable: 'データを読めません',
     disconnected: '未接続',
     unreadableBody:
-      '読めないデータが届いたため、無視しました。続く場合はファームウェアを確認してください。',
+      '読めないデータが届いたため、読み飛ばしました。続く場合はファームウェアを確認してください。',
     disconnectedBody:
       '電源が切れているか、離れすぎています。近くに戻れば自動でつながります。',
     reconnect: '今すぐ再接続',
@@ -164,24 +166,24 @@ export default defineText({
     lastSync: '最終同期',
     lastCount: '歩数計の値',
     notYet: 'まだありません',
-    source: '歩数を数えるもの',
+    source: '計測に使う機器',
     phone: 'スマホ',
     device: '歩数計',
     phoneCounts: 'スマホで歩数を数えています。',
     deviceCounts:
       '歩数計で数えています。止まったり置き忘れたりしたときは、スマホが引き継ぎます。',
-    phoneStandsIn: '歩数計がまた数えはじめるまで、スマホで数えます。',
+    phoneStandsIn: '歩数計がまた数え始めるまで、スマホで数えます。',
     forget: 'この歩数計の登録を解除',
     forgetTitle: '登録を解除しますか？',
     forgetBody:
       'これからはスマホで数えます。これまでの歩数はそのまま残ります。',
     forgetConfirm: '解除する',
-    bluetoothOff: 'Bluetoothがオフです。端末の設定でオンにしてください。',
+    bluetoothOff: 'Bluetoothがオフです。スマホの「設定」でオンにしてください。',
     bluetoothDenied: 'Bluetoothの使用が許可されていません。',
     allowBluetooth: 'Bluetoothを許可',
     noBluetooth:
-      'この端末はBluetooth Low Energyに対応していません。ほかの機能はそのまま使えます。',
+      'このスマホはBluetooth Low Energyに対応していません。ほかの機能はそのまま使えます。',
     scanFailed:
-      'いまは検索できませんでした。Android 11以前では、位置情報を許可してオンにする必要もあります。',
+      'うまくさがせませんでした。Android 11以前では、位置情報を許可してオンにする必要もあります。',
   },
 });

@@ -89,7 +89,7 @@ export default defineText({
     inTheWay: '{{name}}と重なっています。',
     needsOpenFloor: '猫が歩ける場所を残しましょう。',
     noSpace:
-      '置く場所がありません。家具をしまうか、ほかのおへやで試してください。',
+      '置く場所がありません。家具をしまうか、ほかの部屋で試してください。',
     noSpaceThatWay: 'その方向には空きがありません。',
     left: '左へ動かす',
     up: '上へ動かす',

@@ -32,7 +32,7 @@ export default defineText({
     adultsTitle: '18–64 歲',
     adultsFigure: '每週 150–300 分鐘',
     adultsBody:
-      '至少進行這麼多中等強度的有氧活動，或 75–150 分鐘的高強度活動，也可以等量搭配。另外每週至少 2 天鍛鍊所有主要肌群。',
+      '這是中等強度有氧活動的最低建議量，也可改做 75–150 分鐘的高強度活動，或搭配出相當的活動量。另外每週至少 2 天鍛鍊所有主要肌群。',
     olderTitle: '65 歲以上',
     olderFigure: '再加上平衡訓練',
     olderBody:
@@ -40,7 +40,7 @@ export default defineText({
     youngTitle: '5–17 歲',
     youngFigure: '每天 60 分鐘',
     youngBody:
-      '平均至少進行這麼多中等至高強度、以有氧為主的活動。每週至少 3 天做高強度以及強化肌肉和骨骼的活動。',
+      '這是平均每天的最低建議量，以中等至高強度的有氧活動為主。每週至少 3 天做高強度以及強化肌肉和骨骼的活動。',
     everyone: '不分年齡：少坐一點，有動總比沒動好。',
     notAdvice: '以上是一般資訊，不是醫療建議。',
     source:
@@ -53,7 +53,7 @@ export default defineText({
     adultsTitle: '18–64 岁',
     adultsFigure: '每周 150–300 分钟',
     adultsBody:
-      '至少进行这么多中等强度的有氧活动，或 75–150 分钟的高强度活动，也可以等量组合。另外每周至少 2 天锻炼所有主要肌群。',
+      '这是中等强度有氧活动的最低建议量，也可改为 75–150 分钟的高强度活动，或组合出相当的活动量。另外每周至少 2 天锻炼所有主要肌群。',
     olderTitle: '65 岁及以上',
     olderFigure: '再加上平衡训练',
     olderBody:
@@ -61,11 +61,11 @@ export default defineText({
     youngTitle: '5–17 岁',
     youngFigure: '每天 60 分钟',
     youngBody:
-      '平均至少进行这么多中等至高强度、以有氧为主的活动。每周至少 3 天进行高强度以及增强肌肉和骨骼的活动。',
+      '这是平均每天的最低建议量，以中等至高强度的有氧活动为主。每周至少 3 天进行高强度以及增强肌肉和骨骼的活动。',
     everyone: '不论年龄：少坐一点，动一动总比不动好。',
     notAdvice: '以上是一般信息，不是医疗建议。',
     source:
-      '资料来源：WHO guidelines on physical activity and sedentary behaviour. Geneva: World Health Organization; 2020. 文字与翻译由 Pawchime 整理，WHO 并未认可本应用。',
+      '资料来源：WHO guidelines on physical activity and sedentary behaviour. Geneva: World Health Organization; 2020. 文字与翻译由 Pawchime 整理，WHO 并未为本应用背书。',
   },
   ja: {
     title: 'WHOの目安',
@@ -75,7 +75,7 @@ export default defineText({
     adultsTitle: '18〜64歳',
     adultsFigure: '週150〜300分',
     adultsBody:
-      '中強度の有酸素活動を少なくともこれだけ、または高強度なら75〜150分、あるいは同等の組み合わせ。加えて週2日以上、主要な筋群すべてを使う筋力向上活動。',
+      '中強度の有酸素活動を少なくともこの時間。高強度なら75〜150分で、同等の組み合わせでもかまいません。加えて週2日以上、主要な筋群すべてをきたえます。',
     olderTitle: '65歳以上',
     olderFigure: 'バランス運動も',
     olderBody:
@@ -83,7 +83,7 @@ export default defineText({
     youngTitle: '5〜17歳',
     youngFigure: '1日60分',
     youngBody:
-      '有酸素活動を中心に、中〜高強度の活動を平均で少なくともこれだけ。高強度の活動や筋肉・骨を強くする活動は週3日以上。',
+      '有酸素活動を中心に、中〜高強度の活動を平均でこの時間以上。高強度の活動や筋肉・骨を強くする活動は週3日以上。',
     everyone:
       'どの年代でも、座る時間は少なめに。少しの活動でも、しないよりは良いとされています。',
     notAdvice: 'これは一般的な情報であり、医学的な助言ではありません。',

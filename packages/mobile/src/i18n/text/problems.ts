@@ -25,7 +25,7 @@ export default defineText({
     descriptionTooLong: '最多 300 個字。',
     cannotOpenTitle: '無法開啟你的資料',
     cannotOpenBody:
-      '資料沒有被刪除或覆蓋。請清出一些手機空間或更新 Pawchime，再試一次。解除安裝會讓貓咪的資料消失。',
+      '資料沒有被刪除或覆蓋。請清出一些手機空間或更新 Pawchime，再試一次。解除安裝會清除貓咪的資料。',
     tryAgain: '再試一次',
   },
   'zh-Hans': {

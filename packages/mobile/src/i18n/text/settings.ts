@@ -58,12 +58,12 @@ export default defineText({
     strideBody:
       '沒有更好的測量方式時，會用它來計算距離。修改只會影響之後的步數。',
     strideRange: '請輸入 {{min}} 到 {{max}} 公分之間的長度。',
-    strideOffer: '{{date}} 散步時，GPS 量到你的步幅是 {{stride}}。',
+    strideOffer: '{{date}}散步時，GPS 量到你的步幅是 {{stride}}。',
     strideUse: '改用 {{stride}}',
     strideNoOffer:
       '開啟定位，到戶外散步五分鐘以上，Pawchime 就能幫你量出步幅。',
-    liveStatus: '即時動態',
-    liveStatusBody: '在鎖定畫面顯示步數和最快響的鬧鐘',
+    liveStatus: '即時狀態',
+    liveStatusBody: '在鎖定畫面顯示步數和下一個鬧鐘',
     pocketCheck: '口袋響鈴檢查',
     devices: '裝置',
     widgetCat: '小工具貓咪',
@@ -73,7 +73,7 @@ export default defineText({
     deleteAll: '刪除所有資料',
     deleteAllTitle: '要刪除所有資料嗎？',
     deleteAllBody:
-      '這支手機上的貓咪、圖畫、房間、鬧鐘和散步紀錄都會永久消失。想留下來的話，請先儲存備份。',
+      '這支手機上的貓咪、圖畫、房間、鬧鐘和散步紀錄都會永久刪除。想保留的話，請先儲存備份。',
     deleteAllConfirm: '全部刪除',
   },
   'zh-Hans': {
@@ -94,12 +94,12 @@ export default defineText({
     strideBody:
       '没有更好的测量方式时，会用它来计算距离。修改只会影响之后的步数。',
     strideRange: '请输入 {{min}} 到 {{max}} 厘米之间的长度。',
-    strideOffer: '{{date}} 散步时，GPS 测得你的步幅是 {{stride}}。',
+    strideOffer: '{{date}}散步时，GPS 测得你的步幅是 {{stride}}。',
     strideUse: '改用 {{stride}}',
     strideNoOffer:
       '开启定位，到户外散步五分钟以上，Pawchime 就能帮你测出步幅。',
     liveStatus: '实时状态',
-    liveStatusBody: '在锁屏上显示步数和最快响的闹钟',
+    liveStatusBody: '在锁屏上显示步数和下一个闹钟',
     pocketCheck: '口袋响铃检查',
     devices: '设备',
     widgetCat: '小组件猫咪',
@@ -109,7 +109,7 @@ export default defineText({
     deleteAll: '删除所有数据',
     deleteAllTitle: '要删除所有数据吗？',
     deleteAllBody:
-      '这部手机上的猫咪、图画、房间、闹钟和散步记录都会永久消失。想保留的话，请先保存备份。',
+      '这部手机上的猫咪、图画、房间、闹钟和散步记录都会永久删除。想保留的话，请先保存备份。',
     deleteAllConfirm: '全部删除',
   },
   ja: {
@@ -145,7 +145,7 @@ export default defineText({
     deleteAll: 'すべてのデータを削除',
     deleteAllTitle: 'すべて削除しますか？',
     deleteAllBody:
-      'この端末の猫、絵、部屋、アラーム、さんぽの記録がすべて消え、元に戻せません。残したい場合は、先にバックアップを保存してください。',
+      'このスマホの猫、絵、部屋、アラーム、さんぽの記録がすべて削除され、元に戻せません。残したい場合は、先にバックアップを保存してください。',
     deleteAllConfirm: 'すべて削除する',
   },
 });

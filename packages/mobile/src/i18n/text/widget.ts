@@ -20,15 +20,15 @@ export default defineText({
   },
   'zh-Hant': {
     pet: '摸摸你的貓',
-    makeCat: '做一隻貓咪',
+    makeCat: '建立貓咪',
     preview: '小工具預覽：{{name}}',
-    tapToPet: '在主畫面點一下就能摸摸{{name}}，不必開啟 App。',
-    howToAdd: '加入方式：長按主畫面空白處，打開小工具列表，再選擇 Pawchime。',
+    tapToPet: '在主畫面點一下就能摸摸{{name}}，不必打開 App。',
+    howToAdd: '加入方式：長按主畫面空白處，打開小工具清單，再選擇 Pawchime。',
     choose: '讓誰坐在窗邊？',
     pin: '加入主畫面',
     cannotPin: '這個主畫面不支援由 App 加入小工具，請長按主畫面自行加入。',
     emptyTitle: '窗邊還空著',
-    emptyBody: '做一隻貓咪，牠就能坐在主畫面上等你來摸。',
+    emptyBody: '建立一隻貓，牠就能坐在主畫面上等你來摸。',
   },
   'zh-Hans': {
     pet: '摸摸你的猫',
@@ -40,7 +40,7 @@ export default defineText({
     pin: '添加到主屏幕',
     cannotPin: '这个主屏幕不支持由应用添加小组件，请长按主屏幕手动添加。',
     emptyTitle: '窗边还空着',
-    emptyBody: '创建一只猫咪，它就能坐在主屏幕上等你来摸。',
+    emptyBody: '创建一只猫，它就能坐在主屏幕上等你来摸。',
   },
   ja: {
     pet: '猫をなでる',

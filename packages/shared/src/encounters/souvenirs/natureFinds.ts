@@ -60,7 +60,7 @@ export const NATURE_FINDS: readonly Souvenir[] = [
       'zh-Hant': '剛好落在貓咪的鼻尖上。',
       'zh-Hans': '不偏不倚，落在了猫的鼻尖上。',
       en: 'It landed on a cat’s nose first.',
-      ja: 'さっきまで、ねこの鼻の上にいました。',
+      ja: 'さっきまで、猫の鼻の上にいました。',
     },
   },
   {
@@ -75,7 +75,7 @@ export const NATURE_FINDS: readonly Souvenir[] = [
       'zh-Hant': '晴天才肯打開，跟貓一樣。',
       'zh-Hans': '天晴了才肯舒展，跟猫一个样。',
       en: 'Opens up on sunny days, as cats do.',
-      ja: '晴れた日にだけひらく。ねことおなじ。',
+      ja: '晴れた日にだけひらく。猫とおなじ。',
     },
   },
   {
@@ -120,7 +120,7 @@ export const NATURE_FINDS: readonly Souvenir[] = [
       'zh-Hant': '貓咪堅持：真的是撿到的。',
       'zh-Hans': '猫坚称：真是捡来的。',
       en: 'Found, the cat insists. Only found.',
-      ja: 'ひろっただけ、とねこは言っています。',
+      ja: 'ひろっただけ、と猫は言っています。',
     },
   },
   {
@@ -135,7 +135,7 @@ export const NATURE_FINDS: readonly Souvenir[] = [
       'zh-Hant': '離海這麼遠，它也散步了很久吧。',
       'zh-Hans': '离海这么远，它一定也走了很久。',
       en: 'A long way from the sea. It must like walks too.',
-      ja: '海からこんな遠くまで、おさんぽしたのかな。',
+      ja: '海からこんな遠くまで、さんぽしたのかな。',
     },
   },
   {
@@ -205,7 +205,7 @@ export const NATURE_FINDS: readonly Souvenir[] = [
       'zh-Hant': '名字裡有狗，卻是貓的最愛。',
       'zh-Hans': '名字里带狗，却最讨猫喜欢。',
       en: 'The original cat toy, free by every roadside.',
-      ja: '道ばた生まれの、元祖ねこのおもちゃ。',
+      ja: '道ばた生まれの、元祖猫のおもちゃ。',
     },
   },
 ];

@@ -30,7 +30,7 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
       'zh-Hant': '戴在貓頭上，剛好是一頂王冠。',
       'zh-Hans': '扣在猫头上，正好是一顶王冠。',
       en: 'A crown, in exactly a cat’s size.',
-      ja: 'ねこにぴったりサイズの王冠です。',
+      ja: '猫にぴったりサイズの王冠です。',
     },
   },
   {
@@ -45,7 +45,7 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
       'zh-Hant': '保佑出入平安，罐罐不斷。',
       'zh-Hans': '保佑出入平安，罐头管够。',
       en: 'For safe walks and full bowls.',
-      ja: 'おさんぽ安全、ごはん満腹。',
+      ja: 'さんぽ安全、ごはん満腹。',
     },
   },
   {
@@ -75,7 +75,7 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
       'zh-Hant': '搖一下，三條街的貓都回頭。',
       'zh-Hans': '轻轻一摇，三条街的猫都回头。',
       en: 'One jingle turns every ear on the street.',
-      ja: 'ちりんと鳴らせば、町じゅうのねこがふりむく。',
+      ja: 'ちりんと鳴らせば、まちじゅうの猫がふりむく。',
     },
   },
   {
@@ -105,7 +105,7 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
       'zh-Hant': '終點站：有貓的地方。',
       'zh-Hans': '终点站：有猫的地方。',
       en: 'One way, to wherever the cats are.',
-      ja: '行き先は、ねこのいるところ。',
+      ja: '行き先は、猫のいるところ。',
     },
   },
   {
@@ -120,7 +120,7 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
       'zh-Hant': '貓咪只想要外面的殼。',
       'zh-Hans': '猫只惦记外面那个壳。',
       en: 'The cat only wants the capsule.',
-      ja: 'ねこがほしいのは、カプセルのほう。',
+      ja: '猫がほしいのは、カプセルのほう。',
     },
   },
   {
@@ -210,7 +210,7 @@ export const TRINKET_FINDS: readonly Souvenir[] = [
       'zh-Hant': '今天唯一的漁獲。',
       'zh-Hans': '今天唯一钓到的鱼。',
       en: 'The catch of the day.',
-      ja: '本日の釣果、一ぴき。',
+      ja: '本日の釣果、一匹。',
     },
   },
 ];

@@ -28,7 +28,7 @@ export const ODDSOCK: StreetCatKind = {
     ja: '甘えん坊で、のんびり屋。',
   },
   habits: {
-    'zh-Hant': '喜歡踩奶，也喜歡暖爐。',
+    'zh-Hant': '喜歡踏踏，也喜歡暖爐。',
     'zh-Hans': '喜欢踩奶，也喜欢暖气。',
     en: 'Loves kneading. Loves the heater.',
     ja: 'ふみふみが好き。ストーブも好き。',

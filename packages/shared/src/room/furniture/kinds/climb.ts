@@ -59,7 +59,7 @@ export const CLIMB_KINDS: readonly FurnitureKind[] = [
       'zh-Hant': '書櫃',
       'zh-Hans': '书柜',
       en: 'Bookcase',
-      ja: '本だな',
+      ja: '本棚',
     },
     price: 140,
     group: 'climb',

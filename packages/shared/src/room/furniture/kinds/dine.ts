@@ -7,8 +7,8 @@ export const DINE_KINDS: readonly FurnitureKind[] = [
   {
     id: 'foodBowl',
     names: {
-      'zh-Hant': '飼料碗',
-      'zh-Hans': '猫粮碗',
+      'zh-Hant': '飯碗',
+      'zh-Hans': '饭碗',
       en: 'Food bowl',
       ja: 'ごはん皿',
     },

@@ -7,10 +7,10 @@ export const REST_KINDS: readonly FurnitureKind[] = [
   {
     id: 'catBed',
     names: {
-      'zh-Hant': '貓咪睡窩',
+      'zh-Hant': '貓窩',
       'zh-Hans': '猫窝',
       en: 'Cat bed',
-      ja: 'ねこベッド',
+      ja: '猫ベッド',
     },
     price: 25,
     group: 'rest',
