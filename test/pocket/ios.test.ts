@@ -35,6 +35,20 @@ describe('the history', () => {
     expect(phone.state().odometer.cm).toBe(6060 * 75);
   });
 
+  test('a long walk taken while suspended stays one walk', async () => {
+    const phone = await startIphone();
+    await phone.services.walks.start();
+    await phone.setOpen(false);
+    for (let stretch = 0; stretch < 6; stretch++) {
+      suspendFor(35 * MINUTE);
+      phone.device.step(2500);
+    }
+    await phone.setOpen(true);
+    expect(Object.values(phone.state().walks)).toMatchObject([
+      { steps: 15_000, endAt: null },
+    ]);
+  });
+
   test('counts nothing twice when it trails the live count', async () => {
     const phone = await startIphone();
     phone.device.historyLagMs = MINUTE;

@@ -89,3 +89,27 @@ test('does not import earlier steps again after all data is deleted', async () =
   await walker.readAll(800, 810);
   expect(walker.steps()).toBe(10);
 });
+
+test('distance goes on after the pedometer resets its metres alone', async () => {
+  const walker = await startWalker();
+  for (const [count, meters] of [
+    [0, 500],
+    [100, 580],
+    [200, 0],
+    [300, 80],
+  ])
+    await walker.read(count, { meters });
+  expect(walker.state().odometer.cm).toBe(8000 + 7000 + 8000);
+});
+
+test('a sensor that failed to start is tried again when the app opens', async () => {
+  const { phone, readAll, steps } = await startWalker();
+  jest
+    .spyOn(phone.pedometer.adapter, 'start')
+    .mockRejectedValueOnce(new Error('busy'));
+  await phone.restart();
+  phone.isOpen.set(false);
+  phone.isOpen.set(true);
+  await readAll(0, 100);
+  expect(steps()).toBe(100);
+});

@@ -33,6 +33,10 @@ test.each([
   ['counterLost, phone 100, counter 120', 120, 'device'],
   ['counterLost, phone 100, counter 80', 100, 'device'],
   ['counter 100, counter 5, counter 15', 110, 'device'],
+  ['counterLost, phone 100, counter 9000, counter 9050', 150, 'device'],
+  // The phone reports late: first with the counter left at home, then itself.
+  ['counter 10, phone 600', 600, 'phone'],
+  ['counter 300, counterLost, phone 100', 400, 'phone'],
   ['phone 20, counterDropped, phone 25', 25, 'phone'],
 ])('%s gives %i steps, led by the %s', (script, steps, source) => {
   expect(play(script)).toEqual([steps, source]);

@@ -52,7 +52,7 @@ test.each([
   expect(stepAfter(walk)).toBeNull();
 });
 
-test('a walk takes its distance from GPS and stores no coordinate', async () => {
+test('a walk takes its distance from GPS, and keeps neither coordinates nor gait', async () => {
   const { phone, read, state } = await startWalker();
   await read(0);
   await phone.services.walks.start();
@@ -64,4 +64,10 @@ test('a walk takes its distance from GPS and stores no coordinate', async () => 
   expect(JSON.stringify(await phone.services.store.readContents())).not.toMatch(
     /121\.5|25\.00/
   );
+
+  const { cm } = state().odometer;
+  await phone.wait(600_000);
+  phone.gps.report(fixAt(phone.clock.now(), 0));
+  await read(500, { seconds: 1 });
+  expect(state().odometer.cm - cm).toBe(7000);
 });

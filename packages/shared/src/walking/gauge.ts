@@ -7,6 +7,7 @@ import { SECOND } from '../time/localTime';
 export const MAX_STEPS_PER_SECOND = 5;
 const GLITCH_ALLOWANCE = 20;
 const REORDERED_DROP = 50;
+const REORDERED_DROP_CM = 5000;
 
 const markSchema = z.object({
   count: z.number(),
@@ -59,7 +60,11 @@ function riseFrom(from: Mark, to: Gauge): GaugeResult {
   if (steps > GLITCH_ALLOWANCE + MAX_STEPS_PER_SECOND * seconds) {
     return { gauge: to, stretch: NO_STRETCH };
   }
-  if (from.cm === null || to.cm === null) {
+  if (
+    from.cm === null ||
+    to.cm === null ||
+    from.cm - to.cm > REORDERED_DROP_CM
+  ) {
     return { gauge: to, stretch: { steps, pedometerCm: null } };
   }
   const cm = Math.max(from.cm, to.cm);
@@ -94,16 +99,12 @@ export function readPhoneGauge(
   );
 }
 
-export function hasCounterReset(last: Gauge, reading: StepReading): boolean {
-  return last.run !== reading.run || reading.count < last.count;
-}
-
 export function readCounterGauge(
   last: Gauge | null,
   reading: StepReading
 ): GaugeResult {
   const next = gaugeOf(reading);
-  return !last || hasCounterReset(last, reading)
+  return !last || last.run !== next.run || next.count < last.count
     ? { gauge: next, stretch: NO_STRETCH }
     : riseFrom(last, next);
 }

@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { SECOND } from '../time/localTime';
 import {
   gaugeSchema,
-  hasCounterReset,
   MAX_STEPS_PER_SECOND,
   NO_STRETCH,
   readCounterGauge,
@@ -18,6 +17,8 @@ export const STEP_SOURCES = ['phone', 'device'] as const;
 export type StepSourceId = (typeof STEP_SOURCES)[number];
 
 const SILENT_COUNTER_STEPS = 30;
+/** How far two sensors on one walker may disagree. */
+const DRIFT = 0.1;
 
 const counterSchema = z.object({
   gauge: gaugeSchema,
@@ -94,7 +95,16 @@ function afterRise(
 ): Stretch {
   if (roseAt === null || from >= roseAt) return stretch;
   const possible = Math.floor((MAX_STEPS_PER_SECOND * (to - roseAt)) / SECOND);
-  const steps = Math.max(0, Math.min(stretch.steps - unreported, possible));
+  const excess = stretch.steps - unreported;
+  const tolerance = SILENT_COUNTER_STEPS + DRIFT * unreported;
+  const wasCounterLeftBehind = excess > tolerance;
+  const wasPhoneLeftBehind = excess < -tolerance;
+  const steps = wasCounterLeftBehind
+    ? excess
+    : Math.max(
+        0,
+        Math.min(wasPhoneLeftBehind ? stretch.steps : excess, possible)
+      );
   return steps === stretch.steps ? stretch : { steps, pedometerCm: null };
 }
 
@@ -139,9 +149,10 @@ function applyCounterReading(
 ): SourceResult {
   const { gauge, stretch } = readCounterGauge(counter?.gauge ?? null, reading);
   if (counter && stretch.steps === 0) {
-    // After a reset the count no longer holds the steps that the phone covered.
+    // After a reset or a glitch, the count no longer holds what the phone covered.
     const startsOver =
-      !counter.isLeading && hasCounterReset(counter.gauge, reading);
+      !counter.isLeading &&
+      (gauge.count !== counter.gauge.count || gauge.run !== counter.gauge.run);
     const phoneSinceRise = startsOver ? NOTHING_YET : counter.phoneSinceRise;
     return {
       sources: { phone, counter: { ...counter, gauge, phoneSinceRise } },

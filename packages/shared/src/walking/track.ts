@@ -3,10 +3,12 @@
 // carry that length round the bends. A track lives in memory only.
 
 import { getDistance } from 'geolib';
-import { SECOND } from '../time/localTime';
+import { MINUTE, SECOND } from '../time/localTime';
 import { STRIDE_CM } from './stride';
 
 const FIX_LASTS_MS = 15 * SECOND;
+/** After a longer silence, the walker may have another gait. */
+const GAIT_LASTS_MS = 2 * MINUTE;
 const WORST_ACCURACY_M = 25;
 const STEPS_BETWEEN_MARKS = 10;
 const MARKS_IN_STRETCH = 4;
@@ -79,9 +81,11 @@ export function addFix(
   );
   const first = marks.at(-MARKS_IN_STRETCH);
   const length = first && stepLengthAlong(first, mark);
+  const known =
+    Math.abs(fix.at - track.fixAt) <= GAIT_LASTS_MS ? track.stepLengths : [];
   const stepLengths = length
-    ? [...track.stepLengths, length].slice(-STRETCHES_KEPT)
-    : track.stepLengths;
+    ? [...known, length].slice(-STRETCHES_KEPT)
+    : known;
   return { fixAt: fix.at, marks, stepLengths };
 }
 

@@ -2,7 +2,7 @@
 // run starts where counting stopped and ends at midnight, so that steps taken
 // while the app was suspended go to their own day.
 
-import { DAY, nextMidnight } from '@pawchime/shared/time/localTime';
+import { DAY, HOUR, nextMidnight } from '@pawchime/shared/time/localTime';
 import {
   readPhoneGauge,
   type Gauge,
@@ -51,10 +51,21 @@ export function createIosSteps(
   }
 
   /** A failure loses nothing, as totals are cumulative, and must not block arming. */
-  async function takeHistory(until: number): Promise<boolean> {
+  async function takeTotal(until: number): Promise<boolean> {
     const steps = await native.querySteps(run.from, until).catch(() => null);
     if (steps) take({ ...steps, at: until }, 'history');
     return steps !== null;
+  }
+
+  /** By the hour while steps go on, or a long walk would look like a long rest. */
+  async function takeHistory(until: number): Promise<boolean> {
+    for (
+      let at = run.at + HOUR;
+      at < until && at - run.at <= 2 * HOUR;
+      at += HOUR
+    )
+      await takeTotal(at);
+    return takeTotal(until);
   }
 
   /** Resolves to whether a new run began. */
@@ -72,8 +83,9 @@ export function createIosSteps(
     if (!listener) return;
     const isNewDay = await closePastDays();
     if (isNewDay) await native.startSteps(run.from);
-    if (live && !isNewDay) take(live, 'live');
-    else await takeHistory(clock.now());
+    if (!live || isNewDay) return void (await takeHistory(clock.now()));
+    if (live.at - run.at > HOUR) await takeHistory(live.at);
+    take(live, 'live');
   }
 
   native.addListener('onSteps', steps => void inTurn(catchUp, steps));

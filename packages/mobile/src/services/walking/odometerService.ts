@@ -19,7 +19,6 @@ import {
 } from '@pawchime/shared/walking/track';
 import { current } from 'immer';
 import pLimit from 'p-limit';
-import { alarmsIn } from '../../db/selectors';
 import type { State } from '../../db/state';
 import { SaveError } from '../../db/store';
 import { createSignal } from '../../helpers/signal';
@@ -60,11 +59,12 @@ export function createOdometerService({
   }
 
   function checkAlarms(draft: State): void {
-    const state = current(draft);
-    for (const alarm of alarmsIn(state, 'armed')) {
+    const punctual = position(draft);
+    // Reading every alarm through the draft would be several times slower.
+    for (const alarm of Object.values(current(draft.alarms))) {
       const next = checked(
         alarm,
-        alarm.punctual ? position(state) : state.odometer,
+        alarm.punctual ? punctual : draft.odometer,
         clock.now()
       );
       if (next !== alarm) draft.alarms[alarm.id] = next;

@@ -20,10 +20,15 @@ export function createSourceService(
     if (wanted === isListening) return;
     isListening = wanted;
     if (!wanted) return platform.steps.stop();
-    await platform.steps.start(
-      reading => run(odometer.take({ from: 'phone', ...reading })),
-      store.get().odometer.sources.phone?.at ?? null
-    );
+    try {
+      await platform.steps.start(
+        reading => run(odometer.take({ from: 'phone', ...reading })),
+        store.get().odometer.sources.phone?.at ?? null
+      );
+    } catch (error) {
+      isListening = false;
+      throw error;
+    }
   }
 
   async function takeInPendingSteps(): Promise<void> {
@@ -50,9 +55,10 @@ export function createSourceService(
     );
   }
 
-  permissions.subscribe(({ motion }) => run(listen(motion === 'granted')));
+  const listenIfAllowed = () => listen(permissions.isGranted('motion'));
+  permissions.subscribe(() => run(listenIfAllowed()));
   platform.system.isOpen.subscribe(
-    isOpen => isOpen && run(takeInPendingSteps())
+    isOpen => isOpen && run(listenIfAllowed().then(takeInPendingSteps))
   );
   store.subscribe((state, before) => {
     const wasLeading = before.odometer.sources.counter?.isLeading;
@@ -65,7 +71,7 @@ export function createSourceService(
     if (action === 'open') core.requestedScreen.set('Devices');
   });
   core.lifecycle.add({
-    start: () => listen(permissions.isGranted('motion')),
+    start: listenIfAllowed,
     stop: () => listen(false),
   });
 
