@@ -147,3 +147,20 @@ test('posts at launch a round that was saved but not posted', async () => {
   await phone.restart();
   expect(posted()).toHaveLength(1);
 });
+
+test('a disk that stays full is reported once, not at every reading', async () => {
+  const { phone, readAll, posted } = await startAtZero();
+  phone.isOpen.set(false);
+  phone.disk.failNextWrites(Infinity);
+  await readAll(10, 20, 30);
+  expect(posted('notice')).toHaveLength(1);
+});
+
+test('a target raised just as the alarm rang still rings', async () => {
+  const { phone, arm, read, posted } = await startAtZero();
+  const { id } = await arm(100);
+  await read(120);
+  await phone.services.alarms.edit(id, plan(300));
+  await read(300);
+  expect(posted().at(-1).body).toBe('You walked 300 steps.');
+});

@@ -1,6 +1,7 @@
 // What the user can do with alarms, from a screen, a notification or a watch.
 
 import {
+  amountLeft,
   edited,
   hasRoomFor,
   MAX_ARMED_ALARMS,
@@ -149,9 +150,18 @@ export function createAlarmService(
     edit: (id: string, plan: AlarmPlan) =>
       sources.afterPendingSteps(draft => {
         requireRange(plan);
-        change(draft, id, alarm =>
-          edited(alarm, plan, odometer.position(draft))
-        );
+        change(draft, id, alarm => {
+          const position = odometer.position(draft);
+          const next = edited(alarm, plan, position);
+          if (next.reachedAt === null || amountLeft(next, position) === 0)
+            return next;
+          // It rang while its target was being raised.
+          requireRoom(draft, 1);
+          return {
+            ...nextRound(next, position, next.armedAt),
+            baseline: next.baseline,
+          };
+        });
       }),
 
     pause: (id: string) =>

@@ -24,9 +24,9 @@ export async function startRinger(
 ): Promise<void> {
   const { store, notifications, run, t } = core;
   // The app may have died between posting a round and saving that it had.
-  const posts = new Map(
-    (await core.platform.notifier.shownIds()).map(id => [id, Promise.resolve()])
-  );
+  // If the system will not say, ringing twice is better than not starting.
+  const shownIds = await core.platform.notifier.shownIds().catch(() => []);
+  const posts = new Map(shownIds.map(id => [id, Promise.resolve()]));
 
   function noteFor(alarm: Alarm): Note {
     const format = core.format();

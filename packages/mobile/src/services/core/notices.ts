@@ -18,6 +18,9 @@ export function createNotices(
   isOpen: Signal<boolean>
 ) {
   const notice = createSignal<Notice | null>(null);
+  // A full disk fails at every step, and must not buzz at each.
+  let postedText: string | undefined;
+  isOpen.subscribe(() => (postedText = undefined));
 
   function explain(error: unknown): string {
     if (error instanceof Refusal) return t(error.reason, error.values);
@@ -36,9 +39,11 @@ export function createNotices(
       notice.set({ text, tone: 'problem' });
       if (
         isOpen.get() ||
+        text === postedText ||
         !(error instanceof SaveError || error instanceof Refusal)
       )
         return;
+      postedText = text;
       // If posting fails as well, the banner is still there when the app opens.
       notifications
         .post({
