@@ -1,7 +1,16 @@
 // All of the app's SQL: loading the state, saving what changed in it, and
 // reading or filling whole tables.
 
-import { desc, eq, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import {
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  ne,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection } from '../platform/database/types';
 import {
@@ -77,17 +86,41 @@ export function createQueries(connection: SqlConnection) {
     );
   }
 
+  // These run at every step, and building SQL costs more than running it.
+  const updates: Partial<Record<TableName, { run(row: Row): unknown }>> = {};
+  const dayAddition = db
+    .insert(days)
+    .values({
+      id: sql.placeholder('id'),
+      steps: sql.placeholder('steps'),
+      cm: sql.placeholder('cm'),
+    })
+    .onConflictDoUpdate({
+      target: days.id,
+      set: { steps: sql`steps + excluded.steps`, cm: sql`cm + excluded.cm` },
+    })
+    .prepare();
+
+  function prepareUpdate(name: TableName) {
+    const { id, ...columns } = getTableColumns(TABLES[name]);
+    return db
+      .update(TABLES[name])
+      .set(
+        Object.fromEntries(
+          Object.keys(columns).map(key => [key, sql.placeholder(key)])
+        )
+      )
+      .where(eq(id, sql.placeholder('id')))
+      .prepare();
+  }
+
   /** Adds, because the day's row may be one that was left on disk. */
   function addToDay(day: Row<'days'>, before: Row<'days'> | undefined) {
-    const steps = day.steps - (before?.steps ?? 0);
-    const cm = day.cm - (before?.cm ?? 0);
-    return db
-      .insert(days)
-      .values({ id: day.id, steps, cm })
-      .onConflictDoUpdate({
-        target: days.id,
-        set: { steps: sql`steps + ${steps}`, cm: sql`cm + ${cm}` },
-      });
+    return dayAddition.run({
+      id: day.id,
+      steps: day.steps - (before?.steps ?? 0),
+      cm: day.cm - (before?.cm ?? 0),
+    });
   }
 
   async function saveTable(name: TableName, before: State, after: State) {
@@ -101,10 +134,7 @@ export function createQueries(connection: SqlConnection) {
       if (row === oldRows[key]) continue;
       if (name === 'days') await addToDay(row as Row<'days'>, before.days[key]);
       else if (oldRows[key])
-        await db
-          .update(table)
-          .set({ ...row, id: undefined })
-          .where(eq(table.id, row.id));
+        await (updates[name] ??= prepareUpdate(name)).run(row);
       else await db.insert(table).values(row);
     }
   }
