@@ -6,6 +6,7 @@ import App from '@pawchime/mobile/App';
 import { useSignal } from '@pawchime/mobile/src/hooks/useStore';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import Bench from './bench/Bench';
 import './bench/bench.css';
 import { createBrowserPhone } from './bench/browserPhone';
@@ -20,6 +21,8 @@ function showBench(): void {
 }
 
 function runApp(): void {
+  // Hidden tabs are then left out of drawing, as on a phone.
+  enableScreens();
   const phone = createBrowserPhone();
   window.pawchime = window.parent.pawchime = createControls(phone);
   phone.start();

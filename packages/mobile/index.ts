@@ -2,9 +2,10 @@
 // starts the app for a step, a notification or a widget.
 
 // These two fill gaps in Hermes, so they come first.
-import { registerRootComponent } from 'expo';
+import 'expo';
 import 'intl-pluralrules';
 
+import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import App from './App';
 import { createPhonePlatform } from './src/platform/phonePlatform';

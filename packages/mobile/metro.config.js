@@ -1,5 +1,11 @@
-// Expo's defaults, which already know about npm workspaces.
+// Expo's defaults, with modules loaded when first used. That shortens a launch,
+// and a start in the background loads no screen.
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

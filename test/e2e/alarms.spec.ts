@@ -87,6 +87,18 @@ test('out and back rings at the turn and at home, and the walk is summed up', as
   await expect(app.text('+10')).toBeVisible();
 });
 
+test('a walk that ends under an alert leaves the alert up', async ({ app }) => {
+  await app.open();
+  await setAlarm(app, '100');
+  await app.button('Start walk').click();
+  await expect(app.button('End walk')).toBeVisible();
+  await app.walk(100, 100);
+  await expect(app.button('Dismiss')).toBeVisible();
+  await app.screen.evaluate(() => window.pawchime.phone.services.walks.end());
+  await app.button('Dismiss').click();
+  await expect(app.text('Welcome home')).toBeVisible();
+});
+
 test('a refused alarm names the cause and keeps what was typed', async ({
   app,
 }) => {

@@ -1,12 +1,11 @@
 // All text: the pixel font for titles, counters and speech, and the system's
 // for everything that is read at length.
 
-import type { Language } from '@pawchime/shared/text/language';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { usePixelFont } from '../context/PixelFontContext';
 import { useTheme } from '../context/ThemeContext';
 import { pixelScale } from '../helpers/pixelScale';
-import { PIXEL_FONTS, type ThemeColor } from '../theme/theme';
+import type { ThemeColor } from '../theme/theme';
 
 const PIXEL_EM = 12;
 const PIXEL_VARIANTS = ['counter', 'title', 'speech'];
@@ -27,7 +26,7 @@ export default function AppText({
   ...props
 }: Props) {
   const { colors } = useTheme();
-  const language = useTranslation().i18n.language as Language;
+  const pixelFont = usePixelFont();
   const isPixel = PIXEL_VARIANTS.includes(variant);
   return (
     <Text
@@ -35,7 +34,7 @@ export default function AppText({
       style={[
         styles[variant],
         { color: colors[color] },
-        isPixel && { fontFamily: PIXEL_FONTS[language] },
+        isPixel && { fontFamily: pixelFont },
         centered && styles.centered,
         style,
       ]}

@@ -1,7 +1,7 @@
 // Any cat, rigged or drawn: animated, or sitting still when given no animation.
 
 import type { AnimationId } from '@pawchime/shared/cats/animationIds';
-import { catClip } from '@pawchime/shared/cats/catClip';
+import { catClip, catStill } from '@pawchime/shared/cats/catClip';
 import type { CatAppearance, Facing } from '@pawchime/shared/cats/look';
 import PixelArt from './PixelArt';
 import Sprite from './Sprite';
@@ -21,9 +21,13 @@ export default function CatSprite({
   facing,
   speed,
 }: Props) {
-  const clip = catClip(cat, animation ?? 'sit', facing);
-  if (animation) return <Sprite clip={clip} scale={scale} speed={speed} />;
-  return clip.frames[0] ? (
-    <PixelArt image={clip.frames[0]} scale={scale} />
-  ) : null;
+  if (!animation)
+    return <PixelArt image={catStill(cat, 'sit', facing)} scale={scale} />;
+  return (
+    <Sprite
+      clip={catClip(cat, animation, facing)}
+      scale={scale}
+      speed={speed}
+    />
+  );
 }

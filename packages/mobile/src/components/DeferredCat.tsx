@@ -2,9 +2,10 @@
 // with many cats to draw still opens at once.
 
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { pixelScale } from '../helpers/pixelScale';
+import Deferred from './Deferred';
 
 interface Props {
   /** That of the cat inside. */
@@ -13,10 +14,9 @@ interface Props {
 }
 
 export default function DeferredCat({ scale, children }: Props) {
-  const isDue = useDeferredValue(true, false);
   return (
     <View style={{ height: CAT_SIZE * pixelScale(scale) }}>
-      {isDue && children}
+      <Deferred>{children}</Deferred>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 // Asks before a screen with unsaved work is left, by button or by gesture.
 
 import {
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -22,9 +23,11 @@ export default function LeaveGuard({ hasChanges, isFinished }: Props) {
   usePreventRemove(hasChanges && !isFinished, ({ data }) =>
     setLeaving(data.action)
   );
+  // Going back from under an alert would close the alert.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    if (isFinished && isFocused) navigation.goBack();
+  }, [isFinished, isFocused, navigation]);
 
   if (!leaving) return null;
   return (

@@ -9,7 +9,12 @@ import {
 } from '@pawchime/shared/pixels/image';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { steps, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  css,
+  steps,
+  useReducedMotion,
+  type CSSKeyframesRule,
+} from 'react-native-reanimated';
 import { pixelScale } from '../helpers/pixelScale';
 import { useIsVisible } from '../hooks/useIsVisible';
 import PixelArt from './PixelArt';
@@ -29,6 +34,20 @@ function stripOf(clip: Clip, { width, height }: PixelImage) {
   );
   strips.set(clip, strip);
   return strip;
+}
+
+// New keyframes are costly, and strips come in few lengths.
+const slides = new Map<number, CSSKeyframesRule>();
+
+function slideBy(distance: number): CSSKeyframesRule {
+  const slide =
+    slides.get(distance) ??
+    css.keyframes({
+      from: { transform: [{ translateX: 0 }] },
+      to: { transform: [{ translateX: -distance }] },
+    });
+  slides.set(distance, slide);
+  return slide;
 }
 
 interface Props {
@@ -54,10 +73,7 @@ export default memo(function Sprite({ clip, scale, speed = 1 }: Props) {
         key={strip.id}
         style={{
           width: width * frames.length,
-          animationName: {
-            from: { transform: [{ translateX: 0 }] },
-            to: { transform: [{ translateX: -width * (frames.length - 1) }] },
-          },
+          animationName: slideBy(width * (frames.length - 1)),
           animationDuration: (frameMs * frames.length) / speed,
           animationTimingFunction: steps(frames.length, 'jump-none'),
           animationIterationCount: loops ? 'infinite' : 1,

@@ -1,5 +1,6 @@
 // The back lane, by the hour and the season. It scrolls while it has a speed.
 
+import type { Ambience } from '@pawchime/shared/room/ambience';
 import {
   STREET_HEIGHT,
   streetGround,
@@ -23,6 +24,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useIsVisible } from '../hooks/useIsVisible';
 import { useAmbience } from '../hooks/useNow';
+import Deferred from './Deferred';
 import PixelArt from './PixelArt';
 
 interface LayerProps {
@@ -54,6 +56,15 @@ function Layer({ layer: { image, top, speed }, scale, walked }: LayerProps) {
       ))}
     </Animated.View>
   );
+}
+
+function Layers({
+  ambience,
+  ...props
+}: Omit<LayerProps, 'layer'> & { ambience: Ambience }) {
+  return streetLayers(ambience).map(layer => (
+    <Layer key={layer.speed} layer={layer} {...props} />
+  ));
 }
 
 interface Props {
@@ -93,14 +104,13 @@ export default function StreetScene({
       ]}
     >
       <View style={{ height: STREET_HEIGHT * scale }}>
-        {streetLayers(ambience).map(layer => (
-          <Layer
-            key={layer.speed}
-            layer={layer}
+        <Deferred>
+          <Layers
+            ambience={ambience}
             scale={scale}
             walked={speed === undefined ? undefined : walked}
           />
-        ))}
+        </Deferred>
         {children}
       </View>
     </View>

@@ -4,6 +4,7 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import type { Settings } from '../db/schema/settings';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../theme/theme';
+import { PixelFontProvider } from './PixelFontContext';
 
 const ThemeContext = createContext<Theme | null>(null);
 
@@ -18,7 +19,7 @@ export function ThemeProvider({ choice, children }: Props) {
   return (
     <ThemeContext.Provider value={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
+      <PixelFontProvider>{children}</PixelFontProvider>
     </ThemeContext.Provider>
   );
 }

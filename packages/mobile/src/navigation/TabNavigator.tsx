@@ -1,10 +1,14 @@
 // The four tabs.
 
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { SECOND } from '@pawchime/shared/time/localTime';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/Icon';
 import { useTheme } from '../context/ThemeContext';
+import { useHasElapsed } from '../hooks/useHasElapsed';
 import CollectionScreen from '../screens/collection/CollectionScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import LivingRoomScreen from '../screens/room/LivingRoomScreen';
@@ -14,6 +18,7 @@ import type { TabRoutes } from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 56;
+const PRELOAD_AFTER_MS = 2.5 * SECOND;
 const TABS = [
   { name: 'Home', icon: 'home', component: HomeScreen },
   { name: 'LivingRoom', icon: 'sofa', component: LivingRoomScreen },
@@ -21,14 +26,23 @@ const TABS = [
   { name: 'Settings', icon: 'settings-cog', component: SettingsScreen },
 ] as const;
 
+/** A tab that nobody has opened yet renders in slices, behind any tap. */
+function Unhurried({ children }: { children: ReactNode }) {
+  const isDue = useDeferredValue(true, false);
+  return (useIsFocused() || isDue) && children;
+}
+
 export default function TabNavigator() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const mayPreload = useHasElapsed(PRELOAD_AFTER_MS);
   return (
     <Tabs.Navigator
+      screenLayout={({ children }) => <Unhurried>{children}</Unhurried>}
       screenOptions={{
         headerShown: false,
+        lazy: !mayPreload,
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: colors.background,

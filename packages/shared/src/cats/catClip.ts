@@ -1,13 +1,13 @@
 // The frames of any cat in any animation, remembered by how the cat looks.
 
-import type { Clip } from '../pixels/image';
+import type { Clip, PixelImage } from '../pixels/image';
 import type { AnimationId } from './animationIds';
 import { drawnClip } from './drawn/drawnClip';
 import { markingsSchema, type CatAppearance, type Facing } from './look';
 import { riggedClip } from './rig/riggedClip';
 
-/** About 8 MB of pixels: a full room's animations and a picker's pictures. */
-export const MAX_CACHED_CLIPS = 512;
+/** A full room's animations and a picker's pictures. */
+export const MAX_CACHED_CLIPS = 256;
 
 const MARKING_NAMES = markingsSchema.keyof().options;
 
@@ -32,15 +32,16 @@ export function appearanceKey(appearance: CatAppearance): string {
 export function catClip(
   appearance: CatAppearance,
   animation: AnimationId,
-  facing: Facing = 'left'
+  facing: Facing = 'left',
+  mostFrames?: number
 ): Clip {
   const { drawing, isAngel } = appearance;
-  const key = `${animation},${facing},${appearanceKey(appearance)}`;
+  const key = `${animation},${facing},${mostFrames},${appearanceKey(appearance)}`;
   const clip =
     clips.get(key) ??
     (drawing
       ? drawnClip(drawing, isAngel, animation, facing)
-      : riggedClip(appearance, isAngel, animation, facing));
+      : riggedClip(appearance, isAngel, animation, facing, mostFrames));
   clips.delete(key);
   clips.set(key, clip);
   if (clips.size > MAX_CACHED_CLIPS) {
@@ -48,4 +49,15 @@ export function catClip(
     if (!stalest.done) clips.delete(stalest.value);
   }
   return clip;
+}
+
+/** One frame, which is several times quicker to draw than the whole clip. */
+export function catStill(
+  appearance: CatAppearance,
+  animation: AnimationId = 'sit',
+  facing?: Facing
+): PixelImage {
+  const [frame] = catClip(appearance, animation, facing, 1).frames;
+  if (!frame) throw new Error(`The animation ${animation} has no frame`);
+  return frame;
 }

@@ -64,10 +64,15 @@ export function stamp(
   left: number,
   top: number
 ): void {
-  for (let y = 0; y < source.height; y++) {
-    for (let x = 0; x < source.width; x++) {
-      const color = getPixel(source, x, y);
-      if (color !== CLEAR) setPixel(target, left + x, top + y, color);
+  const { pixels, width, height } = source;
+  const firstX = Math.max(0, -left);
+  const endX = Math.min(width, target.width - left);
+  const endY = Math.min(height, target.height - top);
+  for (let y = Math.max(0, -top); y < endY; y++) {
+    const row = (top + y) * target.width + left;
+    for (let x = firstX; x < endX; x++) {
+      const color = pixels[y * width + x];
+      if (color) target.pixels[row + x] = color;
     }
   }
 }

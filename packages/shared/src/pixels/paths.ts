@@ -18,7 +18,7 @@ export function tracePaths(image: PixelImage): ColorPath[] {
 
 function traceRectangles({ width, height, pixels }: PixelImage): ColorPath[] {
   const left = pixels.slice();
-  const outlines = new Map<Color, string>();
+  const outlines = new Map<Color, string[]>();
   const runLength = (start: number, color: Color, most: number) => {
     let length = 0;
     while (length < most && left[start + length] === color) length++;
@@ -31,19 +31,23 @@ function traceRectangles({ width, height, pixels }: PixelImage): ColorPath[] {
     const x = start % width;
     const y = (start - x) / width;
     const across = runLength(start, color, width - x);
-    let down = 0;
+    let down = 1;
     for (
-      let row = start;
+      let row = start + width;
       y + down < height && runLength(row, color, across) === across;
       row += width
     ) {
-      left.fill(CLEAR, row, row + across);
+      for (let at = row; at < row + across; at++) left[at] = CLEAR;
       down++;
     }
-    outlines.set(
-      color,
-      `${outlines.get(color) ?? ''}M${x} ${y}h${across}v${down}h-${across}z`
-    );
+    let rectangles = outlines.get(color);
+    if (!rectangles) outlines.set(color, (rectangles = []));
+    rectangles.push(`M${x} ${y}h${across}v${down}h-${across}z`);
+    start += across - 1;
   }
-  return [...outlines].map(([color, d]) => ({ fill: hexOf(color), d }));
+  // A string grown piece by piece would keep every piece in memory.
+  return [...outlines].map(([color, rectangles]) => ({
+    fill: hexOf(color),
+    d: rectangles.join(''),
+  }));
 }

@@ -12,7 +12,7 @@ export default defineText({
       'Make a cat you live with, one you remember, or one you dream of. Street cats you befriend will join them here.',
     make: 'Make a cat',
     full: 'You have made {{limit}} cats, which is as many as fit. To make another, delete one first.',
-    missing: 'That cat isn’t in Cat Studio any more.',
+    missing: 'Cat Studio has no record of that cat.',
     visiting: 'Visiting {{peer}}',
     edit: 'Edit',
     mood: 'Mood',
@@ -45,7 +45,7 @@ export default defineText({
       'Their looks and what you wrote will be deleted. You’ll have a few seconds to undo it.',
     deleteFriendBody:
       'You’ll stay friends, and can invite them back from Collection. Any changes you made to them will be deleted.',
-    deleted: '{{name}} was deleted.',
+    deleted: '{{name}}’s record was deleted.',
     undo: 'Undo',
   },
   'zh-Hant': {

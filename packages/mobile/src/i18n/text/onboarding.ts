@@ -9,7 +9,7 @@ export default defineText({
     continue: 'Continue',
     allow: 'Allow',
     notNow: 'Not now',
-    progress: 'Step {{step}} of {{total}}',
+    progress: '{{step}} of {{total}}',
     motionTitle: 'Count your steps',
     motionBody:
       'Alarms listen to your phone’s step counter. Without motion access they stay paused.',

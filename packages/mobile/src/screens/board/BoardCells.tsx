@@ -1,9 +1,9 @@
 // The cells in view under their grid lines.
 
-import { drawingImage } from '@pawchime/shared/cats/drawing';
+import { BOARD_COLORS, drawingImage } from '@pawchime/shared/cats/drawing';
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
-import { CLEAR, colorOf, type PixelImage } from '@pawchime/shared/pixels/image';
 import { tracePaths } from '@pawchime/shared/pixels/paths';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
@@ -20,10 +20,6 @@ function linesEvery(cells: number): string {
 const GRIDS = [linesEvery(1), linesEvery(8)];
 const MIRROR_LINE = `M${CAT_SIZE / 2} 0v${CAT_SIZE}`;
 
-function pathsOf(image: PixelImage) {
-  return tracePaths(image).map(path => <Path key={path.fill} {...path} />);
-}
-
 /** Only the cells that the finger has changed, so a stroke renders one path. */
 function Stroke({ board }: { board: Board }) {
   const { colors } = useTheme();
@@ -31,12 +27,24 @@ function Stroke({ board }: { board: Board }) {
   const stroke = useSignal(board.stroke);
   if (!stroke) return null;
 
-  const erased = colorOf(colors.progressTrack);
-  const image = drawingImage(stroke);
-  const pixels = image.pixels.map((color, cell) =>
-    stroke[cell] === drawing[cell] ? CLEAR : color || erased
+  let outline = '';
+  let paint = '';
+  for (let cell = 0; cell < stroke.length; cell++) {
+    if (stroke[cell] === drawing[cell]) continue;
+    outline += `M${cell % CAT_SIZE} ${Math.floor(cell / CAT_SIZE)}h1v1h-1z`;
+    paint = stroke.charAt(cell);
+  }
+  const fill = BOARD_COLORS[parseInt(paint, 16)] ?? colors.progressTrack;
+  return <Path d={outline} fill={fill} />;
+}
+
+/** Its own picture, so that a stroke repaints neither the cells nor the grid. */
+function Layer(props: { viewBox: string; children: ReactNode }) {
+  return (
+    <View style={styles.layer}>
+      <Svg width="100%" height="100%" {...props} />
+    </View>
   );
-  return pathsOf({ ...image, pixels });
 }
 
 interface Props {
@@ -50,11 +58,18 @@ export default function BoardCells({ board, size }: Props) {
   const isMirrored = useSignal(board.isMirrored);
   const { x, y, span } = useSignal(board.viewport);
   const point = span / size;
+  const viewBox = `${x} ${y} ${span} ${span}`;
   return (
-    <View style={styles.cells}>
-      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${span} ${span}`}>
-        {pathsOf(drawingImage(drawing))}
+    <>
+      <Layer viewBox={viewBox}>
+        {tracePaths(drawingImage(drawing)).map(path => (
+          <Path key={path.fill} {...path} />
+        ))}
+      </Layer>
+      <Layer viewBox={viewBox}>
         <Stroke board={board} />
+      </Layer>
+      <Layer viewBox={viewBox}>
         {GRIDS.map(lines => (
           <Path
             key={lines}
@@ -72,11 +87,16 @@ export default function BoardCells({ board, size }: Props) {
             strokeWidth={2 * point}
           />
         )}
-      </Svg>
-    </View>
+      </Layer>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  cells: { flex: 1, pointerEvents: 'none' },
+  layer: {
+    position: 'absolute',
+    inset: 0,
+    backfaceVisibility: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -1,15 +1,12 @@
 // Small pictures of who and what is waiting, the newest first.
 
 import { souvenirArt } from '@pawchime/shared/encounters/souvenirs/art';
-import {
-  streetCatAppearance,
-  streetCatKind,
-} from '@pawchime/shared/encounters/streetCats/kinds';
+import { streetCatKind } from '@pawchime/shared/encounters/streetCats/kinds';
 import { StyleSheet, View } from 'react-native';
-import CatSprite from '../../components/CatSprite';
 import PixelArt from '../../components/PixelArt';
 import type { Meeting } from '../../db/schema/encounters';
 import { SPACE } from '../../theme/theme';
+import StreetCatPortrait from './StreetCatPortrait';
 
 const SCALE = 1.5;
 
@@ -26,9 +23,10 @@ export default function MeetingQueue({ meetings }: { meetings: Meeting[] }) {
               scale={SCALE}
             />
           ) : (
-            <CatSprite
+            <StreetCatPortrait
               key={id}
-              cat={streetCatAppearance(streetCatKind(kindId))}
+              kind={streetCatKind(kindId)}
+              isMet
               scale={SCALE}
             />
           )

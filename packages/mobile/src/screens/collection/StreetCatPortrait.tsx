@@ -1,9 +1,10 @@
 // A street cat sitting still, or only its shape until it has been met.
 
-import { catClip } from '@pawchime/shared/cats/catClip';
-import { streetCatAppearance } from '@pawchime/shared/encounters/streetCats/kinds';
+import { catStill } from '@pawchime/shared/cats/catClip';
 import type { StreetCatKind } from '@pawchime/shared/encounters/streetCats/types';
 import PixelArt from '../../components/PixelArt';
+import { useStore } from '../../hooks/useStore';
+import { streetCatAppearance } from '../../services/encounters/collection';
 import Silhouette from './Silhouette';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 }
 
 export default function StreetCatPortrait({ kind, isMet, scale }: Props) {
-  const [image] = catClip(streetCatAppearance(kind), 'sit').frames;
+  const cat = useStore(state => streetCatAppearance(state, kind.id));
   const Picture = isMet ? PixelArt : Silhouette;
-  return image ? <Picture image={image} scale={scale} /> : null;
+  return <Picture image={catStill(cat)} scale={scale} />;
 }

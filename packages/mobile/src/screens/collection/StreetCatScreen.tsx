@@ -1,10 +1,7 @@
 // One street cat's page: what is known of it so far, and its buzz.
 
 import { isFriend } from '@pawchime/shared/encounters/friendship';
-import {
-  streetCatAppearance,
-  streetCatKind,
-} from '@pawchime/shared/encounters/streetCats/kinds';
+import { streetCatKind } from '@pawchime/shared/encounters/streetCats/kinds';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -19,7 +16,10 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useStore } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/types';
-import { residentOf } from '../../services/encounters/collection';
+import {
+  residentOf,
+  streetCatAppearance,
+} from '../../services/encounters/collection';
 import { SPACE } from '../../theme/theme';
 import BuzzRhythm from './BuzzRhythm';
 import FamiliarityMeter from './FamiliarityMeter';
@@ -39,6 +39,7 @@ export default function StreetCatScreen({
   const language = useStore(state => state.settings.language);
   const progress = useStore(state => state.streetCats[kind.id]);
   const roomId = useStore(state => residentOf(state, kind.id)?.roomId);
+  const cat = useStore(state => streetCatAppearance(state, kind.id));
   const name = kind.names[language];
   const canInvite = isFriend(progress) && !roomId;
 
@@ -75,11 +76,7 @@ export default function StreetCatScreen({
       <Card>
         <View style={styles.portrait}>
           {progress ? (
-            <CatSprite
-              cat={streetCatAppearance(kind)}
-              animation="sit"
-              scale={PORTRAIT_SCALE}
-            />
+            <CatSprite cat={cat} animation="sit" scale={PORTRAIT_SCALE} />
           ) : (
             <StreetCatPortrait
               kind={kind}

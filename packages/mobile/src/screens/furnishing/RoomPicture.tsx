@@ -7,6 +7,7 @@ import type { BackgroundId } from '@pawchime/shared/room/geometry';
 import { lampsOf } from '@pawchime/shared/room/scenery/itemLight';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Deferred from '../../components/Deferred';
 import { RADIUS } from '../../theme/theme';
 import RoomBackdrop from '../room/RoomBackdrop';
 import RoomItem from '../room/RoomItem';
@@ -65,20 +66,22 @@ export default function RoomPicture({
   };
   return (
     <View aria-hidden style={[styles.picture, { width, height }]}>
-      <RoomBackdrop frame={{ scale, bounds }} lighting={lighting}>
-        {items.map(item => (
-          <RoomItem
-            key={item.id}
-            item={item}
-            lighting={lighting}
-            scale={scale}
-          />
-        ))}
-        {poses?.map(pose => (
-          <PosedCat key={pose.item.id} pose={pose} scale={scale} />
-        ))}
-        {children}
-      </RoomBackdrop>
+      <Deferred>
+        <RoomBackdrop frame={{ scale, bounds }} lighting={lighting}>
+          {items.map(item => (
+            <RoomItem
+              key={item.id}
+              item={item}
+              lighting={lighting}
+              scale={scale}
+            />
+          ))}
+          {poses?.map(pose => (
+            <PosedCat key={pose.item.id} pose={pose} scale={scale} />
+          ))}
+          {children}
+        </RoomBackdrop>
+      </Deferred>
     </View>
   );
 }

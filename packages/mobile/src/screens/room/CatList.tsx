@@ -2,7 +2,7 @@
 
 import { moodOf } from '@pawchime/shared/care/mood';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -87,15 +87,16 @@ const CatRow = memo(function CatRow({ cat, mood, says }: Props) {
 export default function CatList({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
   const now = useNow();
-  const remark = useSignal(useServices().roomLife.remark);
+  const remark = useDeferredValue(useSignal(useServices().roomLife.remark));
   const answer = remark?.occasion === 'answer' ? remark : undefined;
   const cats = useStore(state =>
     Object.values(state.cats).filter(cat => cat.roomId === roomId)
   );
   const [shownCount, setShownCount] = useState(CATS_PER_PAGE);
   // The list starts out of sight, so the scene is drawn first.
-  const hasPainted = useHasPainted();
-  if (!hasPainted || cats.length === 0) return null;
+  const isLive = useScene(scene => scene.isLive);
+  const hasPainted = useHasPainted(isLive);
+  if (!isLive || !hasPainted || cats.length === 0) return null;
   return (
     <Section title={t('room.cats', { count: cats.length })}>
       <RowList>

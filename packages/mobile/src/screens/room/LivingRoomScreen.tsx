@@ -1,11 +1,13 @@
 // The current room, alive while it is in view, under a sheet of things to do.
 
-import { useLayoutEffect, useState } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useLayoutEffect } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import SceneSheet, { SHEET_HANDLE_HEIGHT } from '../../components/SceneSheet';
 import { useServices } from '../../context/ServicesContext';
 import { useIsVisible } from '../../hooks/useIsVisible';
 import { useStore } from '../../hooks/useStore';
+import PlayingTapeCallout from '../furnishing/tapes/PlayingTapeCallout';
 import CatList from './CatList';
 import EmptyRoomCard from './EmptyRoomCard';
 import RoomControls, { CONTROLS_HEIGHT } from './RoomControls';
@@ -14,35 +16,37 @@ import RoomScene from './RoomScene';
 const LOW_SHEET = SHEET_HANDLE_HEIGHT + CONTROLS_HEIGHT;
 const SHEET_STOPS = [LOW_SHEET, '68%'];
 
-export default function LivingRoomScreen() {
+/** By itself, so that coming and going does not render the whole screen. */
+function Watcher() {
   const { roomLife } = useServices();
   const isVisible = useIsVisible();
-  const room = useStore(state => state.rooms[state.settings.currentRoomId]);
-  const [size, setSize] = useState<{ width: number; height: number }>();
-
   // Before the first paint, so that no cat is seen where it was last time.
   useLayoutEffect(() => {
     if (isVisible) return roomLife.watch();
   }, [isVisible, roomLife]);
+  return null;
+}
 
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    // A hidden screen may report no size.
-    if (layout.height > 0)
-      setSize({ width: layout.width, height: layout.height });
-  }
-
+export default function LivingRoomScreen() {
+  const room = useStore(state => state.rooms[state.settings.currentRoomId]);
+  const { width, height } = useWindowDimensions();
+  const tabBarHeight = useBottomTabBarHeight();
+  if (!room) return null;
   return (
-    <View testID="living-room" style={styles.stage} onLayout={handleLayout}>
-      {room && size && (
-        <>
-          <RoomScene room={room} {...size} bottom={LOW_SHEET} />
-          <EmptyRoomCard bottom={LOW_SHEET} />
-          <SceneSheet stops={SHEET_STOPS}>
-            <RoomControls room={room} />
-            <CatList roomId={room.id} />
-          </SceneSheet>
-        </>
-      )}
+    <View testID="living-room" style={styles.stage}>
+      <RoomScene
+        room={room}
+        width={width}
+        height={height - tabBarHeight}
+        bottom={LOW_SHEET}
+      />
+      <EmptyRoomCard bottom={LOW_SHEET} />
+      <SceneSheet stops={SHEET_STOPS}>
+        <RoomControls room={room} />
+        <PlayingTapeCallout />
+        <CatList roomId={room.id} />
+      </SceneSheet>
+      <Watcher />
     </View>
   );
 }

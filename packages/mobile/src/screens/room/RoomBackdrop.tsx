@@ -8,7 +8,6 @@ import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PixelArt from '../../components/PixelArt';
 import type { RoomFrame } from './roomFrame';
-import WindowWeather from './WindowWeather';
 
 interface Props {
   frame: RoomFrame;
@@ -37,7 +36,6 @@ export default function RoomBackdrop({ frame, lighting, children }: Props) {
           },
         ]}
       >
-        <WindowWeather lighting={lighting} scale={scale} />
         {children}
       </View>
     </View>

@@ -27,7 +27,8 @@ interface Props {
   hint: string;
   ambience: Ambience;
   scale: number;
-  /** Until then the cat is one still frame, which is far quicker to draw. */
+  /** One frame with no emote, which is far quicker to draw. */
+  isStill: boolean;
   hasPainted: boolean;
 }
 
@@ -38,14 +39,15 @@ export default memo(function RoomCat({
   hint,
   ambience,
   scale,
+  isStill,
   hasPainted,
 }: Props) {
   const { t } = useTranslation();
   const { roomLife, run } = useServices();
   const { glide, hop } = useTravel(segment, scale, hasPainted);
   const { body, emote, height } = useMemo(
-    () => figureOf(cat, segment, ambience, !hasPainted),
-    [cat, segment, ambience, hasPainted]
+    () => figureOf(cat, segment, ambience, isStill),
+    [cat, segment, ambience, isStill]
   );
   const label = useMemo(
     () =>

@@ -1,6 +1,7 @@
 // Everything in the room that moves: the cats and the loose objects.
 
 import type { Ambience } from '@pawchime/shared/room/ambience';
+import { keepsStill } from '@pawchime/shared/room/crowd';
 import { positionAt } from '@pawchime/shared/room/simulation/motion';
 import { startTransition, useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ function useUnhurriedScene(): Scene | null {
   useLayoutEffect(() => {
     setShown(scene.get());
     return scene.subscribe((next, before) => {
-      if (next?.showing === before?.showing)
+      if (!next?.isLive || next.showing === before?.showing)
         startTransition(() => setShown(next));
       else setShown(next);
     });
@@ -36,7 +37,7 @@ export default function RoomLife({ roomId, ambience, scale }: Props) {
   const { t } = useTranslation();
   const hint = useMemo(() => t('room.petHint'), [t]);
   const scene = useUnhurriedScene();
-  const hasPainted = useHasPainted(scene?.showing ?? 0);
+  const hasPainted = useHasPainted(scene?.showing ?? 0) && !!scene?.isLive;
   const cats = useStore(state => state.cats);
   if (scene?.roomId !== roomId) return null;
   const look = { ambience, scale, hasPainted };
@@ -53,6 +54,9 @@ export default function RoomLife({ roomId, ambience, scale }: Props) {
               view={view}
               depth={depth}
               hint={hint}
+              isStill={
+                !hasPainted || keepsStill(view.segment, scene.cats.length)
+              }
               {...look}
             />
           )

@@ -16,6 +16,7 @@ import RoomLife from './RoomLife';
 import RoomTopBar from './RoomTopBar';
 import { useHasPainted } from './useHasPainted';
 import { useLighting } from './useLighting';
+import WindowWeather from './WindowWeather';
 
 interface Props extends Omit<Viewport, 'top'> {
   room: Room;
@@ -33,7 +34,7 @@ export default function RoomScene({ room, width, height, bottom }: Props) {
     [width, height, bottom]
   );
   // The picture comes first: starting a tune can take a while.
-  const mayPlayMusic = useHasPainted() && isVisible;
+  const mayPlayMusic = useHasPainted(isVisible) && isVisible;
   useEffect(() => {
     if (mayPlayMusic) return sound.enterRoom();
   }, [mayPlayMusic, sound]);
@@ -47,6 +48,7 @@ export default function RoomScene({ room, width, height, bottom }: Props) {
         <StatusBar barStyle={isWallPale ? 'dark-content' : 'light-content'} />
       )}
       <RoomBackdrop frame={frame} lighting={lighting}>
+        <WindowWeather lighting={lighting} scale={scale} />
         <RoomLife roomId={room.id} ambience={ambience} scale={scale} />
         <RoomFurniture items={items} lighting={lighting} scale={scale} />
       </RoomBackdrop>

@@ -3,7 +3,9 @@
 
 import { startTransition, useEffect, useState } from 'react';
 
-export function useHasPainted(key: string | number = 'mount'): boolean {
+export function useHasPainted(
+  key: string | number | boolean = 'mount'
+): boolean {
   const [paintedKey, setPaintedKey] = useState<typeof key>();
   useEffect(() => {
     const request = requestAnimationFrame(() =>

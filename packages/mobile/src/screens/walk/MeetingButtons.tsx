@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { SPACE } from '../../theme/theme';
-import { useHasElapsed } from './useHasElapsed';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { MeetingStage } from './useMeetingStage';
 
 /** Long enough that a double tap on the last answer does not skip the ending. */

@@ -2,7 +2,6 @@
 // each answer, which starts the reaction afresh.
 
 import type { AnimationId } from '@pawchime/shared/cats/animationIds';
-import { streetCatAppearance } from '@pawchime/shared/encounters/streetCats/kinds';
 import type { StreetCatKind } from '@pawchime/shared/encounters/streetCats/types';
 import { EFFECTS, FISH_TREAT } from '@pawchime/shared/room/scenery/effects';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
@@ -11,7 +10,8 @@ import Sprite from '../../components/Sprite';
 import StreetFigure from '../../components/StreetFigure';
 import StreetSpot from '../../components/StreetSpot';
 import { useStore } from '../../hooks/useStore';
-import { useHasElapsed } from './useHasElapsed';
+import { streetCatAppearance } from '../../services/encounters/collection';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { MeetingStage } from './useMeetingStage';
 
 const REACTION_MS = 3200;
@@ -50,11 +50,12 @@ interface Props {
 
 export default function StreetCatFigure({ kind, stage, ...spot }: Props) {
   const language = useStore(state => state.settings.language);
+  const cat = useStore(state => streetCatAppearance(state, kind.id));
   const isStill = useReducedMotion();
   const hasSettled = useHasElapsed(REACTION_MS);
 
   const { answer, isMovingIn, phase } = stage;
-  const figure = { ...spot, cat: streetCatAppearance(kind) };
+  const figure = { ...spot, cat };
   if (phase === 'arriving')
     return <StreetFigure {...figure} animation="walk" speed={2} />;
   if (phase === 'leaving')

@@ -1,5 +1,6 @@
 // The walk in progress: the street and its meetings, over figures and alarms.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
@@ -17,6 +18,7 @@ import WalkDetails from './WalkDetails';
 export default function WalkScreen({ navigation }: ScreenProps<'Walk'>) {
   const { t } = useTranslation();
   const { walks, store } = useServices();
+  const isFocused = useIsFocused();
   const walkId = useStore(state => openWalk(state)?.id);
   const stage = useMeetingStage(meeting => meeting.walkId === walkId);
   const end = { label: t('walk.end'), onPress: useAction(walks.end) };
@@ -24,9 +26,9 @@ export default function WalkScreen({ navigation }: ScreenProps<'Walk'>) {
   // The watch and the two-hour limit end walks too.
   useEffect(() => {
     const [ended] = finishedWalks(store.get());
-    if (!walkId && ended)
+    if (isFocused && !walkId && ended)
       navigation.replace('WalkSummary', { walkId: ended.id });
-  }, [walkId, navigation, store]);
+  }, [isFocused, walkId, navigation, store]);
 
   return (
     <StreetScreen

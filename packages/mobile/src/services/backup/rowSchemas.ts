@@ -15,7 +15,6 @@ import {
 import { STRIDE_CM } from '@pawchime/shared/walking/stride';
 import { getTableColumns, type Column } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { createSelectSchema } from 'drizzle-zod';
 import { z } from 'zod';
 import { TABLES, type Row } from '../../db/state';
 import { SPRITE_FOLDER } from '../../platform/sprites/types';
@@ -102,21 +101,26 @@ function isWritable(column: Column, value: unknown): boolean {
   }
 }
 
-function impliedRule(key: string, column: Column): z.ZodType | undefined {
-  if (column.dataType === 'custom')
-    return z.custom(value => isWritable(column, value));
-  if (column.dataType === 'number' && /^at$|At$/.test(key)) return timeSchema;
+function impliedRule(key: string, column: Column): z.ZodType {
+  switch (column.dataType) {
+    case 'boolean':
+      return z.boolean();
+    case 'number':
+      return /^at$|At$/.test(key) ? timeSchema : z.int();
+    case 'string':
+      return column.enumValues ? z.enum(column.enumValues) : z.string();
+    default:
+      return z.custom(value => isWritable(column, value));
+  }
 }
 
 export function rowSchemaOf(name: SavedTable): z.ZodType {
   const table: SQLiteTable = TABLES[name];
   const rules: Partial<Record<string, z.ZodType>> = RULES[name] ?? {};
-  const shape: Record<string, z.ZodType> = {
-    ...createSelectSchema(table).shape,
-  };
+  const shape: Record<string, z.ZodType> = {};
   for (const [key, column] of Object.entries(getTableColumns(table))) {
     const rule = rules[key] ?? impliedRule(key, column);
-    if (rule) shape[key] = column.notNull ? rule : rule.nullable();
+    shape[key] = column.notNull ? rule : rule.nullable();
   }
   return z.object(shape);
 }

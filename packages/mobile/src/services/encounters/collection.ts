@@ -1,5 +1,7 @@
 // What the walker has collected so far.
 
+import type { CatAppearance } from '@pawchime/shared/cats/look';
+import { streetCatKind } from '@pawchime/shared/encounters/streetCats/kinds';
 import type { Cat } from '../../db/schema/cats';
 import type { FoundSouvenir } from '../../db/schema/encounters';
 import type { State } from '../../db/state';
@@ -8,6 +10,20 @@ import type { State } from '../../db/state';
 export function residentOf(state: State, kindId: number): Cat | undefined {
   return Object.values(state.cats).find(
     cat => cat.origin === 'street' && cat.streetKindId === kindId
+  );
+}
+
+/** A friend keeps the drawing or halo that it was given at home. */
+export function streetCatAppearance(
+  state: State,
+  kindId: number
+): CatAppearance {
+  return (
+    residentOf(state, kindId) ?? {
+      ...streetCatKind(kindId).look,
+      drawing: null,
+      isAngel: false,
+    }
   );
 }
 

@@ -43,6 +43,15 @@ export function createNearbyService(core: Core) {
   store.subscribe((state, before) => {
     if (state.cats !== before.cats) awaitHomecoming();
   });
+  core.i18n.on('languageChanged', () =>
+    run(
+      store.update(draft => {
+        for (const cat of Object.values(draft.cats)) {
+          if (cat.origin === 'visitor') cat.name = core.t('nearby.visitorName');
+        }
+      })
+    )
+  );
   isOpen.subscribe(open => open && run(endVisits()));
   core.lifecycle.add({ start: endVisits, stop: () => cancelHomecoming?.() });
 

@@ -77,9 +77,9 @@ export function createRoomLifeService(core: Core & { sound: SoundService }) {
     stage.direct((room, at) => room.greet(at));
   }
 
-  warmUpAfterLaunch(core, stage.takeContents);
+  warmUpAfterLaunch(core, stage.layOut);
   stage.scene.subscribe((scene, before) => {
-    if (!scene || !before) return;
+    if (!scene || !before?.isLive) return;
     if (hasObjectLanded(scene, before)) playUnasked('thud');
     const speaker =
       newGreeter(scene, before) ??

@@ -18,6 +18,8 @@ export interface Scene extends RoomView {
   showing: number;
   /** The instant whose depths give the drawing order until the next scene. */
   at: number;
+  /** False for the scene that is laid out before anybody has looked. */
+  isLive: boolean;
 }
 
 interface Run {
@@ -58,7 +60,7 @@ export function createStage({ store, clock, platform }: Core) {
     cancelTimer = clock.after(Math.max(SHORTEST_WAIT_MS, wakeAt - at), () =>
       direct((room, now) => room.advance(now))
     );
-    scene.set({ ...simulation.view(), roomId, showing, at });
+    scene.set({ ...simulation.view(), roomId, showing, at, isLive: true });
     return result;
   }
 
@@ -88,7 +90,18 @@ export function createStage({ store, clock, platform }: Core) {
   return {
     scene: { get: scene.get, subscribe: scene.subscribe },
     direct,
-    takeContents,
+    layOut(): void {
+      if (scene.get()) return;
+      takeContents();
+      if (run)
+        scene.set({
+          ...run.simulation.view(),
+          roomId: run.roomId,
+          showing,
+          at: clock.now(),
+          isLive: false,
+        });
+    },
     play(): void {
       isPlaying = true;
       showing++;

@@ -1,18 +1,16 @@
 // Turns the widget's tallies into mood. The mood and the count of applied taps
 // change in one draft, so that both are saved or neither is.
 
-import { cheered } from '@pawchime/shared/care/mood';
+import { cheered, PETTING_POINTS } from '@pawchime/shared/care/mood';
 import type { State } from '../../db/state';
 import { TALLIES_KEPT, type Tally } from '../../platform/widget/types';
-
-const MOOD_PER_TAP = 5;
 
 export function applyTaps(draft: State, tallies: Tally[], now: number): void {
   for (const { id, catId, count } of tallies) {
     const cat = draft.cats[catId];
     const newTaps = count - (draft.widgetTaps[id]?.applied ?? 0);
     if (!cat || newTaps <= 0) continue;
-    Object.assign(cat, cheered(cat, newTaps * MOOD_PER_TAP, now));
+    Object.assign(cat, cheered(cat, newTaps * PETTING_POINTS, now));
     draft.widgetTaps[id] = { id, applied: count };
   }
 

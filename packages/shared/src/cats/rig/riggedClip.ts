@@ -14,7 +14,8 @@ export function riggedClip(
   look: CatLook,
   isAngel: boolean,
   animation: AnimationId,
-  facing: Facing
+  facing: Facing,
+  mostFrames?: number
 ): Clip {
   const { poses, frameMs, playsOnce } = ANIMATIONS[animation];
   const coat = coatOf(look, PATTERNS[look.patternId].layout, facing);
@@ -26,7 +27,7 @@ export function riggedClip(
     return facing === 'left' ? image : mirrored(image);
   };
   const drawn = new Map<Pose, PixelImage>();
-  const frames = poses.map(pose => {
+  const frames = poses.slice(0, mostFrames).map(pose => {
     const image = drawn.get(pose) ?? draw(pose);
     drawn.set(pose, image);
     return image;

@@ -1,6 +1,5 @@
 // The sixteen street cats, in the order of the Collection's slots.
 
-import type { CatAppearance } from '../../cats/look';
 import { ARIA } from './cats/aria';
 import { BUTTON } from './cats/button';
 import { CAPTAIN } from './cats/captain';
@@ -43,8 +42,4 @@ export function streetCatKind(id: number): StreetCatKind {
   const kind = STREET_CATS.find(each => each.id === id);
   if (!kind) throw new Error(`No street cat has the id ${id}`);
   return kind;
-}
-
-export function streetCatAppearance({ look }: StreetCatKind): CatAppearance {
-  return { ...look, drawing: null, isAngel: false };
 }

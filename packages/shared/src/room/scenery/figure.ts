@@ -9,7 +9,6 @@ import type { Ambience, Light } from '../ambience';
 import type { Segment } from '../simulation/types';
 import { EFFECTS, type EffectId } from './effects';
 import { litCat } from './lighting';
-import { stillClip } from './stillClip';
 
 /** The point is the clip's top left corner. */
 export type PlacedClip = Point & { clip: Clip };
@@ -60,15 +59,17 @@ export function figureOf(
   ambience: Ambience,
   isStill: boolean
 ): Figure {
-  const draw = isStill ? stillClip : catClip;
-  const clip = litClip(draw(cat, animation, facing), ambience);
+  const clip = litClip(
+    catClip(cat, animation, facing, isStill ? 1 : undefined),
+    ambience
+  );
   const lift =
     place === 'inside' && LOW_POSES.includes(animation) ? BEDDING_HEIGHT : 0;
   const height = heightOf(clip) + lift;
   const head = { x: facing === 'left' ? -HEAD_LEAD : HEAD_LEAD, y: -height };
   return {
     body: { clip, x: -CAT_SIZE / 2, y: -CAT_SIZE - lift },
-    emote: effect && placeEmote(effect, head),
+    emote: effect && !isStill ? placeEmote(effect, head) : null,
     height,
   };
 }

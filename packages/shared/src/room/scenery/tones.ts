@@ -124,6 +124,7 @@ export function applyTones(
     const color = pixels[start] ?? 0;
     const zone = zones?.[start];
     while (pixels[end] === color && zones?.[end] === zone) end++;
-    pixels.fill(swaps[zone ?? 0]?.(color) ?? color, start, end);
+    const toned = swaps[zone ?? 0]?.(color) ?? color;
+    if (toned !== color) pixels.fill(toned, start, end);
   }
 }

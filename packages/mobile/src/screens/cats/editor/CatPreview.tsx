@@ -1,14 +1,16 @@
 // The cat in the form, alive and moving, and the way to the Pixel Board.
 
 import { BREEDS } from '@pawchime/shared/cats/breeds';
+import { appearanceKey, catStill } from '@pawchime/shared/cats/catClip';
 import { PATTERNS } from '@pawchime/shared/cats/patterns';
 import { useNavigation } from '@react-navigation/native';
-import { useState, useSyncExternalStore } from 'react';
+import { useDeferredValue, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import CatSprite from '../../../components/CatSprite';
 import Chip from '../../../components/Chip';
 import IconButton from '../../../components/IconButton';
+import PixelArt from '../../../components/PixelArt';
 import { useStore } from '../../../hooks/useStore';
 import { SPACE } from '../../../theme/theme';
 import CatStage from '../CatStage';
@@ -39,6 +41,10 @@ export default function CatPreview() {
   const scale = useWindowDimensions().height >= TALL_PHONE ? 4.5 : 3;
   const cat = useAppearance();
   const [turns, setTurns] = useState(0);
+  const pose = POSES[turns % POSES.length];
+  // A change shows as one frame at once, and starts moving a moment later.
+  const hasJustChanged =
+    useDeferredValue(appearanceKey(cat)) !== appearanceKey(cat);
   const isTyping = useSyncExternalStore(watchKeyboard, () =>
     Keyboard.isVisible()
   );
@@ -51,7 +57,14 @@ export default function CatPreview() {
     <View style={isTyping && styles.hidden}>
       <CatStage scale={scale}>
         <View accessible role="img" aria-label={t('cats.preview', { look })}>
-          <CatSprite cat={cat} scale={scale} {...POSES[turns % POSES.length]} />
+          {hasJustChanged ? (
+            <PixelArt
+              image={catStill(cat, pose?.animation, pose?.facing)}
+              scale={scale}
+            />
+          ) : (
+            <CatSprite cat={cat} scale={scale} {...pose} />
+          )}
         </View>
       </CatStage>
       <View style={[styles.corner, styles.left]}>

@@ -1,19 +1,21 @@
 // Choices shown as pictures of the very cat that is being made.
 
-import { catClip } from '@pawchime/shared/cats/catClip';
 import type { CatAppearance } from '@pawchime/shared/cats/look';
-import type { PixelImage } from '@pawchime/shared/pixels/image';
+import { deepEqual } from 'fast-equals';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import PixelArt from '../../../components/PixelArt';
+import CatSprite from '../../../components/CatSprite';
+import DeferredCat from '../../../components/DeferredCat';
 import Section from '../../../components/Section';
 import { SPACE } from '../../../theme/theme';
 import Option from './Option';
 
+const SCALE = 2;
+
 interface TileProps {
   choice: string;
   name: string;
-  picture: PixelImage | undefined;
+  cat: CatAppearance;
   isChosen: boolean;
   onChoose(choice: string): void;
 }
@@ -21,7 +23,7 @@ interface TileProps {
 const Tile = memo(function Tile({
   choice,
   name,
-  picture,
+  cat,
   isChosen,
   onChoose,
 }: TileProps) {
@@ -33,11 +35,13 @@ const Tile = memo(function Tile({
         onPress={() => onChoose(choice)}
         style={styles.tile}
       >
-        {picture && <PixelArt image={picture} scale={2} />}
+        <DeferredCat scale={SCALE}>
+          <CatSprite cat={cat} scale={SCALE} />
+        </DeferredCat>
       </Option>
     </View>
   );
-});
+}, deepEqual);
 
 interface Props<Value> {
   title: string;
@@ -66,7 +70,7 @@ export default function PicturePicker<Value extends string>({
             key={choice}
             choice={choice}
             name={nameOf(choice)}
-            picture={catClip(catWith(choice), 'sit').frames[0]}
+            cat={catWith(choice)}
             isChosen={choice === value}
             onChoose={onChange}
           />

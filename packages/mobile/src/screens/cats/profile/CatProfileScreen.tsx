@@ -1,5 +1,6 @@
 // A cat's own page, from which it is edited, taken on walks or deleted.
 
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button';
@@ -30,9 +31,10 @@ export default function CatProfileScreen({
   const isCompanion = useStore(state => companionOf(state)?.id === catId);
   const [isDeleting, setIsDeleting] = useState(false);
 
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (!cat) navigation.goBack();
-  }, [cat, navigation]);
+    if (!cat && isFocused) navigation.goBack();
+  }, [cat, isFocused, navigation]);
 
   const handleWalk = useAction(() =>
     settings.change({ companionCatId: catId })

@@ -7,6 +7,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Deferred from '../../../components/Deferred';
 import PixelArt from '../../../components/PixelArt';
 import Touchable from '../../../components/Touchable';
 import { useTheme } from '../../../context/ThemeContext';
@@ -53,7 +54,9 @@ export default memo(function ShopCard({ kind }: { kind: FurnitureKind }) {
             { height: size + SPACE.s, backgroundColor: colors.inset },
           ]}
         >
-          <ItemPicture catalogId={kind.id} size={size} />
+          <Deferred>
+            <ItemPicture catalogId={kind.id} size={size} />
+          </Deferred>
         </View>
         <View style={styles.words}>
           <AppText variant="label">{name}</AppText>

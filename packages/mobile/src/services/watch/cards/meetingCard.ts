@@ -6,10 +6,7 @@ import {
   type Care,
 } from '@pawchime/shared/encounters/friendship';
 import { souvenirType } from '@pawchime/shared/encounters/souvenirs/catalog';
-import {
-  streetCatAppearance,
-  streetCatKind,
-} from '@pawchime/shared/encounters/streetCats/kinds';
+import { streetCatKind } from '@pawchime/shared/encounters/streetCats/kinds';
 import { RINGS } from '@pawchime/shared/watch/colors';
 import {
   catPicture,
@@ -19,6 +16,7 @@ import {
 } from '@pawchime/shared/watch/pictures';
 import type { WatchCard } from '@pawchime/shared/watch/protocol';
 import type { Meeting } from '../../../db/schema/encounters';
+import { streetCatAppearance } from '../../encounters/collection';
 import type { MeetingAnswer } from '../../encounters/encounterService';
 import { meetingType } from '../../encounters/meetings';
 import { button } from '../actions';
@@ -45,7 +43,7 @@ function catScenery(
   care?: Care
 ): Scenery {
   const kind = streetCatKind(kindId);
-  const cat = streetCatAppearance(kind);
+  const cat = streetCatAppearance(state, kindId);
   const percent = state.streetCats[kindId]?.familiarity ?? 0;
   const pleased = (animation: AnimationId) =>
     catPicture(cat, animation, { effect: 'hearts' });

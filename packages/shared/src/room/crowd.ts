@@ -1,0 +1,27 @@
+// In a crowd, resting cats take turns to stir. The room looks calmer, and the
+// still ones cost nothing to draw.
+
+import type { AnimationId } from '../cats/animationIds';
+import type { EffectId } from './scenery/effects';
+import type { Segment } from './simulation/types';
+
+const STIRRING_AT_ONCE = 6;
+const RESTING: readonly AnimationId[] = [
+  'sit',
+  'loaf',
+  'sleep',
+  'curl',
+  'sprawl',
+  'watchWindow',
+];
+const LASTING_EFFECTS: readonly EffectId[] = ['sleep', 'heat', 'shiver'];
+
+export function keepsStill(
+  { animation, effect, endAt }: Segment,
+  catCount: number
+): boolean {
+  const isResting =
+    RESTING.includes(animation) &&
+    (!effect || LASTING_EFFECTS.includes(effect));
+  return isResting && Math.round(endAt) % catCount >= STIRRING_AT_ONCE;
+}
