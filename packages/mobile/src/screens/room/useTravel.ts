@@ -42,9 +42,15 @@ function riseTo(height: number): CSSKeyframesRule {
   return rise;
 }
 
-function standingAt({ x, y }: Point, scale: number) {
+function standingAt({ x, y }: Point, scale: number): Travel['glide'] {
   const snap = (value: number) => PixelRatio.roundToNearestPixel(value * scale);
-  return { transform: [{ translateX: snap(x) }, { translateY: snap(y) }] };
+  return {
+    transform: [{ translateX: snap(x) }, { translateY: snap(y) }],
+    // Reanimated remembers a style only while it names a transition. Without
+    // one, the next glide would start from the room's top left corner.
+    transitionProperty: 'transform',
+    transitionDuration: 0,
+  };
 }
 
 function travelOf(
@@ -56,7 +62,6 @@ function travelOf(
   const devicePixels = Math.round(reach * scale * PixelRatio.get());
   const glide: Travel['glide'] = {
     ...standingAt(to, scale),
-    transitionProperty: 'transform',
     transitionDuration: ms,
     // A sprite between two device pixels would blur.
     transitionTimingFunction: steps(Math.max(1, devicePixels)),
