@@ -83,6 +83,7 @@ export default function RoomControls({ room }: { room: Room }) {
             <AppText
               variant="label"
               color={TEMPERATURE_ICONS[temperature].color}
+              style={styles.weatherText}
             >
               {t('room.weather', {
                 temperature: t(`room.temperature_${temperature}`),
@@ -99,6 +100,7 @@ export default function RoomControls({ room }: { room: Room }) {
             key={route}
             label={t(label)}
             onPress={() => navigation.navigate(route)}
+            style={styles.place}
           >
             <Icon name={icon} color="link" />
           </RoomTile>
@@ -113,4 +115,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACE.s },
   heading: { flex: 1, minHeight: TILE_HEIGHT },
   weather: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  weatherText: { flexShrink: 1 },
+  // Only these tiles grow. Yoga would measure growing care tiles at the full
+  // width, leaving the heading none.
+  place: { flexGrow: 1, flexShrink: 1 },
 });

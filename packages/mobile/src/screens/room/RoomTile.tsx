@@ -1,7 +1,7 @@
 // A small button on the room's sheet: a picture over a word.
 
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import AppText from '../../components/AppText';
 import Touchable from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
@@ -15,6 +15,7 @@ interface Props {
   label: string;
   isAccented?: boolean;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
@@ -22,6 +23,7 @@ export default function RoomTile({
   label,
   isAccented,
   onPress,
+  style,
   children,
 }: Props) {
   const { colors } = useTheme();
@@ -35,6 +37,7 @@ export default function RoomTile({
           backgroundColor: isAccented ? colors.accent : colors.card,
           borderColor: isAccented ? colors.accentEdge : colors.border,
         },
+        style,
       ]}
     >
       <View style={styles.picture}>{children}</View>
@@ -52,8 +55,6 @@ export default function RoomTile({
 
 const styles = StyleSheet.create({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
     minWidth: TILE_HEIGHT,
     minHeight: TILE_HEIGHT,
     alignItems: 'center',
