@@ -22,9 +22,12 @@ export default function LicencesScreen() {
             <AppText role="heading" variant="strong">
               {item.names}
             </AppText>
-            <AppText variant="small" color="muted">
-              {item.text}
-            </AppText>
+            {/* iOS leaves a text of several hundred lines blank. */}
+            {item.text.split('\n\n').map((paragraph, index) => (
+              <AppText key={index} variant="small" color="muted">
+                {paragraph}
+              </AppText>
+            ))}
           </Card>
         )}
       />
