@@ -36,6 +36,7 @@ export default function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={styles.scrim}
       >

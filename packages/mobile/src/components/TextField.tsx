@@ -1,7 +1,13 @@
 // A labelled text field with its unit, and its hint or error beneath it.
 
-import { useState, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type Ref } from 'react';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { RADIUS, SPACE } from '../theme/theme';
 import AppText from './AppText';
@@ -28,6 +34,12 @@ export default function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const restingBorder = isFocused ? colors.link : colors.border;
+
+  // The alert role alone makes no phone read the error out.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       <AppText variant="label" color="muted">

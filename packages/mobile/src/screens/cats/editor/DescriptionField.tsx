@@ -51,6 +51,8 @@ export default function DescriptionField({ name, children }: Props) {
             : undefined
         }
         multiline
+        // iOS leaves a field that scrolls by itself under the keyboard.
+        scrollEnabled={false}
       />
       {phrases.length > 0 && (
         <ScrollView
