@@ -82,6 +82,49 @@ const KINDS = [
     キャットタワーを買った`,
   ],
   [
+    'a misgiving',
+    '',
+    `Heights are a problem
+    洗澡是一場災難
+    上猫爬架很吃力
+    高いところは難しい`,
+  ],
+  ['good manners toward a thing', 'mischief:low', '観葉植物にいたずらしない'],
+  [
+    'a denial that trails its topic',
+    '',
+    `Affectionate she is not
+    撒嬌這件事牠不會
+    踩奶这个技能它没有`,
+  ],
+  ['a refusal far from the thing', '', 'Hates grandma tidying away boxes'],
+  [
+    'a protest at losing the thing',
+    'likes:box',
+    `Hates it when I take his box away
+    不准我丟紙箱
+    纸箱不让扔
+    箱を捨てると怒る`,
+  ],
+  [
+    'play in place of sleep',
+    'likes:zoomies',
+    `不睡覺一直暴衝
+    不睡满屋跑酷`,
+  ],
+  [
+    'a contradiction',
+    '',
+    `Shy. Brave.
+    膽小，勇敢`,
+  ],
+  [
+    'a second thought',
+    'boldness:high',
+    `Shy, but brave
+    膽小，不過很勇敢`,
+  ],
+  [
     'refusing to play',
     'dislikes:toy',
     `Has toys but never plays

@@ -42,12 +42,14 @@ export function readPersonality({
 }
 
 function summarize(claims: Claim[], routines: Routine[]): Personality {
-  // Of two equally strong claims, the later one is the writer's last word.
-  const believed = new Map<Claim['about'], Claim>();
-  for (const claim of claims) {
-    const rival = believed.get(claim.about)?.strength ?? 0;
-    if (claim.strength >= rival) believed.set(claim.about, claim);
-  }
+  // The strongest claims vote. A tie says nothing, as one side may be misread.
+  const leaning = (about: Claim['about']) => {
+    const rivals = claims.filter(claim => claim.about === about);
+    const strongest = Math.max(...rivals.map(claim => claim.strength));
+    return rivals
+      .filter(claim => claim.strength === strongest)
+      .reduce((sum, claim) => sum + (claim.positive ? 1 : -1), 0);
+  };
   const partsWhen = (holds: (routine: Routine) => boolean) =>
     DAY_PARTS.filter(part =>
       routines.some(routine => routine.parts.includes(part) && holds(routine))
@@ -55,14 +57,14 @@ function summarize(claims: Claim[], routines: Routine[]): Personality {
 
   const result: Personality = {
     traits: {},
-    likes: INTERESTS.filter(each => believed.get(each)?.positive === true),
-    dislikes: INTERESTS.filter(each => believed.get(each)?.positive === false),
+    likes: INTERESTS.filter(each => leaning(each) > 0),
+    dislikes: INTERESTS.filter(each => leaning(each) < 0),
     activeAt: partsWhen(routine => routine.active),
     habitTimes: {},
   };
   for (const trait of TRAITS) {
-    const claim = believed.get(trait);
-    if (claim) result.traits[trait] = claim.positive ? 'high' : 'low';
+    const votes = leaning(trait);
+    if (votes !== 0) result.traits[trait] = votes > 0 ? 'high' : 'low';
   }
   for (const interest of result.likes) {
     const parts = partsWhen(routine => routine.interests.includes(interest));

@@ -13,6 +13,7 @@ import {
 } from './clauses';
 import type { Cue } from './cues';
 import { listFrom, listUnderHeading } from './lists';
+import { isLively } from './times';
 
 export interface Verdict {
   /** Where the object and the attitude stand among the cues. */
@@ -145,6 +146,9 @@ function followsItsTopic(search: Search): boolean {
 const isSocial = ({ attitude }: Search) =>
   attitude === 'friendly' || attitude === 'hostile';
 
+const isSleep = ({ meaning }: Cue) =>
+  meaning.kind === 'attitude' && meaning.state === 'asleep';
+
 const isCompany = ({ meaning }: Cue) =>
   meaning.kind === 'otherCat' ||
   (meaning.kind === 'topic' && COMPANY.has(meaning.topic));
@@ -161,6 +165,8 @@ function nearestObject(
     distance += cues[direction > 0 ? at : at + 1]?.distance ?? 0;
     if (!cue || distance > REACH || endsClause(cue)) break;
     if (direction > 0 && cue.afterAdverb && search.attitude === 'use') break;
+    // 不睡覺一直暴衝 refuses only the sleep.
+    if (isSleep(search.cue) && isLively(cue.meaning)) break;
     if (isSocial(search) ? isCompany(cue) : isObject(cue)) return at;
     if (cue.meaning.kind === 'trait') {
       // "Hates to cuddle" turns the trait round.

@@ -5,6 +5,7 @@ import type { Interest, Trait } from '../types';
 import type { Topic } from '../vocabulary/entries';
 import { isMereUse, type Verdict } from './attitudes';
 import { endsThePast } from './changes';
+import { cuesUntil, endsClause, endsSentence } from './clauses';
 import type { Cue } from './cues';
 import type { Standing } from './standing';
 
@@ -18,6 +19,7 @@ export interface Claim {
 const IMPLIED = 1;
 const STATED = 3;
 const PRESENT_FACTOR = 10;
+const MAX_UNKNOWN = 4;
 
 const TRAIT_OF_TOPIC: Record<Topic, Trait> = {
   cats: 'catSociability',
@@ -51,7 +53,9 @@ export function findClaims(
   const add = (claim: Claim | undefined, at: number) => {
     if (!claim) return;
     if (standings[at] === 'present') {
-      claims.push({ ...claim, strength: claim.strength * PRESENT_FACTOR });
+      const strength =
+        claim.strength * PRESENT_FACTOR + Number(isRevision(cues, at));
+      claims.push({ ...claim, strength });
       return;
     }
     bygone.push(claim);
@@ -67,9 +71,31 @@ export function findClaims(
     const all = verdictsOn[at] ?? [];
     const felt = all.filter(each => !isMereUse(each));
     if (felt.length === 0) add(claimOfMention(cue, all.length > 0), at);
-    for (const each of felt) add(claimOfVerdict(cue, each), each.source);
+    for (const each of felt) {
+      if (!isFarFetched(cues, each))
+        add(claimOfVerdict(cue, each), each.source);
+    }
   });
   return claims;
+}
+
+/** What follows "but" or "now" is the writer's last word. */
+const isRevision = (cues: readonly Cue[], at: number) =>
+  cuesUntil(endsSentence, cues, at, -1).some(({ meaning }) =>
+    ['contrast', 'now'].includes(meaning.kind)
+  );
+
+/** With so much unknown text between them, a refusal may be of something else. */
+function isFarFetched(
+  cues: readonly Cue[],
+  { source, object, favourable }: Verdict
+): boolean {
+  const between = cues.slice(
+    Math.min(source, object) + 1,
+    Math.max(source, object) + 1
+  );
+  const unknown = between.reduce((sum, cue) => sum + cue.distance, 0);
+  return !favourable && !between.some(endsClause) && unknown > MAX_UNKNOWN;
 }
 
 function claimOfMention(

@@ -5,6 +5,7 @@ import {
   cuesUntil,
   endsClause,
   endsSentence,
+  isAct,
   isObject,
   isPlainVerb,
 } from './clauses';
@@ -23,6 +24,11 @@ export function inContext(
       meaning.kind === 'offered' ? clauseAround(cues, at) : []
     )
   );
+  const troubled = new Set(
+    cues.flatMap((cue, at) =>
+      isMisgiving(cue, cues[at - 1]) ? clauseAround(cues, at) : []
+    )
+  );
   return cues.map((cue, at) => {
     // "Lively at dusk" tells when the cat is up, not how lively it is.
     const isTimedEnergy =
@@ -33,6 +39,8 @@ export function inContext(
       ? NOTHING
       : (playWithToy(cues, at) ?? aimedTrait(cues, at));
     if (meaning) return { ...cue, meaning };
+    if (cue.meaning.kind === 'interest' && troubled.has(cue))
+      return { ...cue, doubt: 'strong' };
     // That a bed was bought does not show that the cat took to it.
     const isDoubtful = offered.has(cue) && !isThenUsed(cues, at);
     return isDoubtful ? { ...cue, doubt: cue.doubt ?? 'slight' } : cue;
@@ -43,6 +51,21 @@ const clauseAround = (cues: readonly Cue[], at: number) => [
   ...cuesUntil(endsClause, cues, at, -1),
   ...cuesUntil(endsClause, cues, at, 1),
 ];
+
+/** "Heights are a problem" and 植物にいたずらしない show no liking. */
+function isMisgiving(cue: Cue, before: Cue | undefined): boolean {
+  const { meaning, negated, distance } = cue;
+  if (meaning.kind === 'misgiving') return !negated;
+  if (before?.meaning.kind !== 'interest' || distance > 2) return false;
+  if (meaning.kind === 'attitude') return meaning.attitude === 'hostile';
+  if (meaning.kind === 'topic')
+    return meaning.topic === 'food' && negated && !isAct(before);
+  return (
+    meaning.kind === 'trait' &&
+    ['boldness', 'mischief'].includes(meaning.trait) &&
+    (meaning.level === 'low') !== negated
+  );
+}
 
 /** "We bought a heated pad and she lives on it." */
 function isThenUsed(cues: readonly Cue[], at: number): boolean {

@@ -5,6 +5,7 @@ import type { Cue } from './cues';
 
 const REACH = { latin: 4, ahead: 2, behind: 1.5 };
 const DOUBT_REACH = 6;
+const TOPIC_REACH = 3;
 
 /** The cues without their negations, which have become `negated` flags. */
 export function applyNegations(cues: readonly Cue[]): Cue[] {
@@ -38,6 +39,14 @@ function castDoubt(cues: readonly Cue[], from: number): void {
   const next = cues[from + 1];
   if (cues[from]?.latin && next && next.distance <= DOUBT_REACH)
     next.doubt = 'strong';
+  // "Kneading is something she has never done."
+  const topic = cues[from - 1];
+  if (
+    topic &&
+    closesClause(cues, from) &&
+    (cues[from]?.distance ?? 0) <= TOPIC_REACH
+  )
+    topic.doubt = 'strong';
   for (let at = from - 1, cue; (cue = cues[at]); at--) {
     const { kind } = cue.meaning;
     if (kind === 'stop' || (cues[at + 1]?.distance ?? 0) > DOUBT_REACH) return;

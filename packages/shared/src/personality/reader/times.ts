@@ -98,7 +98,7 @@ function isActive(deeds: readonly Cue[]): boolean {
   return false;
 }
 
-function isLively(meaning: Cue['meaning']): boolean {
+export function isLively(meaning: Cue['meaning']): boolean {
   switch (meaning.kind) {
     case 'interest':
       return LIVELY_INTERESTS.has(meaning.interest);

@@ -43,6 +43,7 @@ export type Marker =
   | 'someoneElse'
   | 'bystander'
   | 'offered'
+  | 'misgiving'
   | 'awake'
   | 'unrelated';
 

@@ -7,6 +7,7 @@ import { COMPANY } from './company';
 import { GRAMMAR } from './grammar';
 import { IDIOMS } from './idioms';
 import { PLACES } from './places';
+import { REFUSALS } from './refusals';
 import { TEMPERAMENT } from './temperament';
 import { TIMES } from './times';
 import { UNRELATED } from './unrelated';
@@ -18,6 +19,7 @@ export const ENGLISH: Entry[] = [
   ...ACTIVITIES,
   ...IDIOMS,
   ...TIMES,
+  ...REFUSALS,
   ...ATTITUDES,
   ...GRAMMAR,
   ...UNRELATED,

@@ -122,7 +122,8 @@ export const GRAMMAR: Entry[] = [
     `
     ^(my|our|the) (other|previous|last|first|older|younger) (cat|cats|one), ^(his|her) (${SIBLING}|mom|mother)
     ^(neighbor|friend|roommate|next door) (cat|cats), ^(most|other|some) cats
-    ^(the|our|my) other (one|two|three|four|boy|girl|kitten), ^the (others|rest) !(of|day), ^the cat next door`
+    ^(the|our|my) other (one|two|three|four|boy|girl|kitten), ^the (old|last|previous) (one|cat)
+    ^the (others|rest) !(of|day), ^the cat next door`
   ),
   marker(
     'someoneElse',

@@ -8,6 +8,7 @@ import { COMPANY } from './company';
 import { GRAMMAR } from './grammar';
 import { IDIOMS } from './idioms';
 import { PLACES } from './places';
+import { REFUSALS } from './refusals';
 import { TEMPERAMENT } from './temperament';
 import { TIMES } from './times';
 import { UNRELATED } from './unrelated';
@@ -19,6 +20,7 @@ export const JAPANESE: Entry[] = [
   ...ACTIVITIES,
   ...IDIOMS,
   ...TIMES,
+  ...REFUSALS,
   ...ATTITUDES,
   ...GRAMMAR,
   ...UNRELATED,

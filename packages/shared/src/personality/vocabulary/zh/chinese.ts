@@ -8,6 +8,7 @@ import { COMPANY } from './company';
 import { GRAMMAR } from './grammar';
 import { IDIOMS } from './idioms';
 import { PLACES } from './places';
+import { REFUSALS } from './refusals';
 import { TEMPERAMENT } from './temperament';
 import { TIMES } from './times';
 import { TYPOS } from './typos';
@@ -20,6 +21,7 @@ export const CHINESE: Entry[] = [
   ...ACTIVITIES,
   ...IDIOMS,
   ...TIMES,
+  ...REFUSALS,
   ...ATTITUDES,
   ...GRAMMAR,
   ...UNRELATED,

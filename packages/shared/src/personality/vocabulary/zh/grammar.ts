@@ -31,7 +31,7 @@ export const GRAMMAR: Entry[] = [
     'adverb',
     `
     整天, 成天, 成日, 每天, 天天, 日日, 一天到晚, 总, 总是, 老是, 常常, 经常, 平常, 平时, 只, 就, 专, 专门, 偏, 净系
-    还`
+    还, 喺度`
   ),
   marker(
     'filler',
