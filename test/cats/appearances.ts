@@ -39,7 +39,7 @@ export function firstFrame(
   return catClip(cat, animation, facing).frames[0]!;
 }
 
-export function pointsWhere(
+function pointsWhere(
   image: PixelImage,
   matches: (color: Color, index: number) => boolean
 ): Point[] {

@@ -58,7 +58,8 @@ test.describe('on a small phone', () => {
 test.describe('with the bench', () => {
   test.use(WITH_BENCH);
 
-  const NAMES_AND_UNITS = /Pawchime|Bluetooth|English|Android|iPhone|km|cm/g;
+  const NAMES_AND_UNITS =
+    /Pawchime|Bluetooth|English|Android|iPhone|Documents|km|cm/g;
   const KANA = /[\u3040-\u30ff]/;
 
   test('check 9: after switching to Japanese, every screen and surface shows Japanese', async ({

@@ -119,6 +119,8 @@ test('a cat is made, edited, drawn, reloaded and deleted', async ({ app }) => {
 
   await press(app, 'Delete this cat', 'Delete', 'Undo', 'Sumi, Living Room');
   expect(await onlyCat(app)).toMatchObject(drawn);
+  // The diary comes a moment later, and moves the button.
+  await expect(app.text('Favourite spot')).toBeVisible();
   await press(app, 'Delete this cat', 'Delete');
   await expect(app.text('No cats yet')).toBeVisible();
   await app.reload();

@@ -26,7 +26,7 @@ interface Bar {
   notes: Note[];
 }
 
-export interface Score {
+interface Score {
   tempo: number;
   beatsPerBar: number;
   /** The share of a beat taken by its first half; 0.5 is straight. */

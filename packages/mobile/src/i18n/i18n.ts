@@ -66,6 +66,15 @@ function textIn(language: Language) {
   );
 }
 
+// i18next's own would build and keep a formatter for every distinct count.
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
+function formatNumber(value: number, language = 'en'): string {
+  return (numberFormats[language] ??= new Intl.NumberFormat(language)).format(
+    value
+  );
+}
+
 export function createI18n(language: Language) {
   const i18n = createInstance();
   void i18n.init({
@@ -77,5 +86,6 @@ export function createI18n(language: Language) {
     // Nothing here is rendered as HTML.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('number', formatNumber);
   return i18n;
 }

@@ -51,7 +51,7 @@ function targetAmount({ type, target }: AlarmPlan): number {
   return type === 'steps' ? target : target * 100;
 }
 
-export function walkedAmount(alarm: Alarm, position: Position): number {
+function walkedAmount(alarm: Alarm, position: Position): number {
   if (alarm.state !== 'armed') return alarm.keptAmount;
   return Math.max(0, amountAt(position, alarm.type) - alarm.baseline);
 }

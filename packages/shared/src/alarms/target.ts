@@ -15,7 +15,7 @@ export const TARGET_RANGE: Record<AlarmType, TargetRange> = {
   distance: { min: 100, max: 50_000 },
 };
 
-export type TargetProblem =
+type TargetProblem =
   'notANumber' | 'ambiguousNumber' | 'notWhole' | 'outOfRange';
 
 const STEP_WORDS = /^(steps?|步|歩)?$/;

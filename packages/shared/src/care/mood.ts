@@ -8,7 +8,7 @@ export const PETTING_POINTS = 5;
 const RESTING_MOOD = 50;
 const DRIFT_MS_PER_POINT = 2 * HOUR;
 
-export interface Mood {
+interface Mood {
   mood: number;
   /** When `mood` was last true. */
   moodAt: number;

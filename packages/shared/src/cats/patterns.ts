@@ -8,7 +8,7 @@ import type { CatLook, PatternId } from './look';
 import { named } from './named';
 import type { CoatLayout } from './rig/coat';
 
-export interface Pattern {
+interface Pattern {
   names: Localized;
   /** How many of a look's three colours show. */
   colorCount: 1 | 2 | 3;

@@ -14,7 +14,7 @@ const RARITIES = [
   { rarity: 'rare', weight: 10 },
 ] as const;
 
-export interface Dice {
+interface Dice {
   seed: number;
   rollCount: number;
   /** Walk steps since the last roll. */

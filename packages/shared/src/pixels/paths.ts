@@ -2,7 +2,7 @@
 
 import { CLEAR, hexOf, type Color, type PixelImage } from './image';
 
-export interface ColorPath {
+interface ColorPath {
   fill: string;
   d: string;
 }

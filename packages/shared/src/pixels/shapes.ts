@@ -12,9 +12,6 @@ import {
 
 export type Vertex = readonly [x: number, y: number];
 
-/** Draw in this colour to cut a hole. */
-export const ERASE = '#00000000';
-
 function fillRow(
   image: PixelImage,
   x: number,

@@ -50,7 +50,7 @@ export interface Situation {
   sinceOpenMs: number;
 }
 
-export interface DutyPlan {
+interface DutyPlan {
   duty: Duty;
   holdsWakeLock: boolean;
   /** The phone has lain still for so long that following it is not worth the battery. */

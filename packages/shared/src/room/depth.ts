@@ -9,7 +9,7 @@ import { footprint } from './layout';
 /** Leaves room for an item's layers and the cats on it within one pixel row. */
 const DEPTHS_PER_PIXEL = 16;
 
-export const RUG_DEPTH = 1;
+const RUG_DEPTH = 1;
 export const SUNBEAM_DEPTH = 2;
 export const SILL_DEPTH = floorDepth(FLOOR_TOP);
 /** In front of every cat and item: for the dragged toy and for bubbles. */

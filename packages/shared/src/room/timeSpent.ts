@@ -8,7 +8,7 @@ import type { ActivityRecord, RoomSetup } from './simulation/types';
 
 export const PASTIMES = [...INTERESTS, 'sleep', 'sprawl'] as const;
 
-export type Pastime = (typeof PASTIMES)[number];
+type Pastime = (typeof PASTIMES)[number];
 
 const BOWLS_FILLED_EVERY = 6 * HOUR;
 

@@ -43,13 +43,11 @@ export const MEOW_IDS = [
   'meow_trill',
 ] as const satisfies readonly SoundId[];
 
-export type MeowId = (typeof MEOW_IDS)[number];
-
 export const MUSIC_IDS = ['tatami', 'cottage', 'seaside', 'loft'] as const;
 
 export type MusicId = (typeof MUSIC_IDS)[number];
 
-export interface Tune {
+interface Tune {
   readonly sound: SoundId;
   readonly title: Localized;
 }
@@ -103,7 +101,7 @@ export const TAPE_IDS = [
 
 export type TapeId = (typeof TAPE_IDS)[number];
 
-export interface Tape {
+interface Tape {
   /**
    * Two loops of unequal length, played together. Android's player pauses at
    * the end of each loop, and the other layer covers that gap.

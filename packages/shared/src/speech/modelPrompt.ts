@@ -4,7 +4,7 @@
 import type { Localized } from '../text/language';
 import type { SpeechRequest } from './types';
 
-export interface ModelPrompt {
+interface ModelPrompt {
   instructions: string;
   prompt: string;
 }

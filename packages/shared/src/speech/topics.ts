@@ -10,7 +10,7 @@ import { LINE_BOOKS } from './lines/lineBooks';
 import type { LineBook, Lines, WalkCue } from './lines/types';
 import type { SpeechActivity, SpeechContext } from './types';
 
-export interface Topic {
+interface Topic {
   weight: number;
   lines: Lines;
 }

@@ -3,7 +3,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 20;
+const MAX_NAME_LENGTH = 20;
 export const MAX_SPEECH_LENGTH = 40;
 export const MAX_DESCRIPTION_LENGTH = 300;
 

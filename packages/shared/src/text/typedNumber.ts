@@ -1,7 +1,7 @@
 // Reads a number the way people type it: full-width digits, either decimal
 // mark, grouped thousands, 2k or 1万, and a unit after it.
 
-export type TypedNumber =
+type TypedNumber =
   | { value: number; unit: string }
   | { problem: 'notANumber' | 'ambiguousNumber' };
 

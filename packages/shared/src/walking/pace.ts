@@ -5,7 +5,7 @@ import { MINUTE, SECOND } from '../time/localTime';
 const STOPPED_AFTER_MS = 12 * SECOND;
 const REMEMBERED_MS = MINUTE;
 
-export interface Pace {
+interface Pace {
   stepsPerMinute: number;
   lastStepAt: number;
 }

@@ -39,7 +39,7 @@ export const sourcesSchema = z.object({
 });
 
 type Counter = z.infer<typeof counterSchema>;
-export type Sources = z.infer<typeof sourcesSchema>;
+type Sources = z.infer<typeof sourcesSchema>;
 
 export const NO_SOURCES: Sources = { phone: null, counter: null };
 
@@ -47,7 +47,7 @@ export type SourceEvent =
   | ({ from: 'phone' | 'counter' } & StepReading)
   | { from: 'counterLost' | 'counterDropped'; at: number };
 
-export interface SourceResult {
+interface SourceResult {
   sources: Sources;
   credit: Stretch;
 }

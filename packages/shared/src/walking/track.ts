@@ -33,7 +33,7 @@ interface Mark {
   pathCm: number;
 }
 
-export interface Track {
+interface Track {
   fixAt: number;
   marks: readonly Mark[];
   stepLengths: readonly number[];

@@ -23,4 +23,3 @@ export const furniture = sqliteTable('furniture', {
 });
 
 export type Room = typeof rooms.$inferSelect;
-export type FurnitureItem = typeof furniture.$inferSelect;

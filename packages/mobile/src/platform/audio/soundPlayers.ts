@@ -9,7 +9,7 @@ interface Player {
   release(): unknown;
 }
 
-export interface SoundLibrary {
+interface SoundLibrary {
   new (file: string, folder: string, onLoad: (error: unknown) => void): Player;
   MAIN_BUNDLE: string;
   setCategory(category: 'Ambient' | 'Playback', mixWithOthers: boolean): void;

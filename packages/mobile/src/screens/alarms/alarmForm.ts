@@ -19,7 +19,7 @@ const fieldsSchema = z.object({
   isRoundTrip: z.boolean(),
 });
 
-export type AlarmFields = z.input<typeof fieldsSchema>;
+type AlarmFields = z.input<typeof fieldsSchema>;
 
 export function rangeFor({ type, isRoundTrip }: AlarmFields) {
   return isRoundTrip ? roundTripRange(type) : TARGET_RANGE[type];

@@ -1,6 +1,6 @@
 // Starts the services at launch, and stops them while all data is replaced.
 
-export interface LifecycleHooks {
+interface LifecycleHooks {
   /** At launch, and again after the data was deleted or restored. */
   start?(): void | Promise<unknown>;
   /** Before the data is replaced. */

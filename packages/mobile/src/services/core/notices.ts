@@ -6,7 +6,7 @@ import { createSignal, type Signal } from '../../helpers/signal';
 import type { NotificationService } from './notifications';
 import { Refusal } from './refusal';
 
-export interface Notice {
+interface Notice {
   text: string;
   tone: 'info' | 'problem';
   action?: { label: string; run(): Promise<unknown> };

@@ -27,7 +27,7 @@ const SERVING_MS = 1.5 * SECOND;
 /** The model is costly, so in a crowd the others are asked for once they speak. */
 const MOST_PREPARED_CATS = 8;
 
-export interface Remark {
+interface Remark {
   catId: string;
   line: string;
   occasion: Occasion;

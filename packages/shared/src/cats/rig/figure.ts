@@ -18,7 +18,7 @@ import { drawLeg } from './leg';
 import { drawTail } from './tail';
 import { depthGain, drawRuff, drawTrunk } from './trunk';
 
-export interface Figure {
+interface Figure {
   layers: Layer[];
   /** The top left corner of the halo. */
   halo: Point;

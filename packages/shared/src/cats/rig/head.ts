@@ -13,7 +13,7 @@ import { letterAt, widened } from './grid';
 import { LAST_FUR, nudgeInside, toneOf, type Dab, type Layer } from './layer';
 import type { Ramp } from './ramp';
 
-export interface Head {
+interface Head {
   layer: Layer;
   /** The middle of the skull's top row, which the halo hangs from. */
   crown: Point;
@@ -22,7 +22,6 @@ export interface Head {
 const NARROW_SKULL = 19;
 /** Columns this near the nose stay together when the head turns or tilts. */
 const MUZZLE_REACH = 2;
-const EAR_ROOT_ROW = -5;
 const CHIN_ROW = 4;
 const INNER_EAR = colorOf(PALETTE.rose[3]);
 const DARK_INNER_EAR = colorOf(PALETTE.rose[2]);

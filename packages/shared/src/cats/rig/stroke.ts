@@ -5,7 +5,7 @@ import { CAT_SIZE } from '../look';
 import { clamp, grid, type Cell, type Grid } from './grid';
 import { FIRST_FUR, LAST_FUR } from './layer';
 
-export interface StrokeCell extends Cell {
+interface StrokeCell extends Cell {
   /** The index of the nearest point of the line. */
   step: number;
 }

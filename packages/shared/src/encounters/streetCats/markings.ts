@@ -1,6 +1,7 @@
 // The eye colours and plain markings that each street cat's look starts from.
 
 import type { Markings } from '../../cats/look';
+import { DEFAULT_LOOK } from '../../cats/swatches';
 import { PALETTE } from '../../pixels/palette';
 
 /** All are among Cat Studio's swatches, so a friend's look can be edited. */
@@ -13,17 +14,5 @@ export const EYES = {
 } as const;
 
 export function plainMarkings(eyeColor: string): Markings {
-  return {
-    frontLeftPaw: null,
-    frontRightPaw: null,
-    backLeftPaw: null,
-    backRightPaw: null,
-    chest: null,
-    muzzle: null,
-    tailTip: null,
-    leftEye: eyeColor,
-    rightEye: eyeColor,
-    notchedEar: 'none',
-    tail: 'natural',
-  };
+  return { ...DEFAULT_LOOK.markings, leftEye: eyeColor, rightEye: eyeColor };
 }

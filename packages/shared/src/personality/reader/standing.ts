@@ -9,7 +9,7 @@ import type { Cue } from './cues';
 export type Standing = 'present' | 'past' | 'void';
 
 /** What either field tells about how to read both. */
-export interface Background {
+interface Background {
   isLate: boolean;
   otherPronoun: 'he' | 'she' | undefined;
 }

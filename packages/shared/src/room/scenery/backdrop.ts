@@ -13,7 +13,7 @@ import { roomLight } from './roomLight';
 import { SHELL, tagAll } from './tones';
 import { paintSill, paintWindow } from './window';
 
-export interface BackdropOptions extends Lighting {
+interface BackdropOptions extends Lighting {
   /** In whole room pixels. It may reach past the room on every side. */
   bounds: Bounds;
 }

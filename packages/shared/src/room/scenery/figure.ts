@@ -11,9 +11,9 @@ import { EFFECTS, type EffectId } from './effects';
 import { litCat } from './lighting';
 
 /** The point is the clip's top left corner. */
-export type PlacedClip = Point & { clip: Clip };
+type PlacedClip = Point & { clip: Clip };
 
-export interface Figure {
+interface Figure {
   body: PlacedClip;
   emote: PlacedClip | null;
   /** From the feet to the tips of the ears, or to the halo. */
