@@ -32,6 +32,12 @@ export class App {
     await this.install(at);
     for (const name of ['motion', 'location', 'notifications', 'bluetooth'])
       await this.setPermission(name, 'granted');
+    // Every run then meets the same street cats.
+    await this.screen.evaluate(() =>
+      window.pawchime.phone.services.store.update(
+        draft => void (draft.dice.seed = 1)
+      )
+    );
     for (const name of samples)
       await this.screen.evaluate(each => window.pawchime.addSample(each), name);
     await this.change({ ...settings, isOnboarded: true });

@@ -13,8 +13,9 @@ import EmptyRoomCard from './EmptyRoomCard';
 import RoomControls, { CONTROLS_HEIGHT } from './RoomControls';
 import RoomScene from './RoomScene';
 
-const LOW_SHEET = SHEET_HANDLE_HEIGHT + CONTROLS_HEIGHT;
-const SHEET_STOPS = [LOW_SHEET, '68%'];
+/** The lines of text in the controls, which grow with the user's text size. */
+const CONTROLS_TEXT_HEIGHT = 60;
+const HIGH_SHEET = '68%';
 
 /** By itself, so that coming and going does not render the whole screen. */
 function Watcher() {
@@ -29,8 +30,12 @@ function Watcher() {
 
 export default function LivingRoomScreen() {
   const room = useStore(state => state.rooms[state.settings.currentRoomId]);
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const tabBarHeight = useBottomTabBarHeight();
+  const lowSheet =
+    SHEET_HANDLE_HEIGHT +
+    CONTROLS_HEIGHT +
+    CONTROLS_TEXT_HEIGHT * Math.max(0, fontScale - 1);
   if (!room) return null;
   return (
     <View testID="living-room" style={styles.stage}>
@@ -38,10 +43,10 @@ export default function LivingRoomScreen() {
         room={room}
         width={width}
         height={height - tabBarHeight}
-        bottom={LOW_SHEET}
+        bottom={lowSheet}
       />
-      <EmptyRoomCard bottom={LOW_SHEET} />
-      <SceneSheet stops={SHEET_STOPS}>
+      <EmptyRoomCard bottom={lowSheet} />
+      <SceneSheet stops={[lowSheet, HIGH_SHEET]}>
         <RoomControls room={room} />
         <PlayingTapeCallout />
         <CatList roomId={room.id} />

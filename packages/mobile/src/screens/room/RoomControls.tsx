@@ -75,7 +75,12 @@ export default function RoomControls({ room }: { room: Room }) {
     <View style={styles.controls}>
       <View style={styles.row}>
         <View style={styles.heading}>
-          <AppText role="heading" variant="title" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {roomName(room, t)}
           </AppText>
           <View style={styles.weather}>
