@@ -21,6 +21,7 @@ describe.each(['format-1'])('%s', folder => {
 
   test('its backup restores', async () => {
     const phone = await startHeadlessPhone({ clock });
+    await phone.services.settings.change({ isOnboarded: true });
     await restoreFile(phone, read('backup.zip'));
     // The pairing, the widget's taps and the sensor's last reading stay behind.
     const { devices, widgetTaps, odometer, ...carried } = rows;
