@@ -23,7 +23,7 @@ import {
   type TableName,
 } from './state';
 
-const RECENT_DAYS = 60;
+const RECENT_DAYS = 14;
 const RECENT_WALKS = 20;
 const RECENT_ALERTS = 10;
 const ROWS_PER_INSERT = 200;

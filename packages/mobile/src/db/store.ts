@@ -1,13 +1,16 @@
 // The one way to the database: one connection, one queue, one transaction for
 // each change. Memory takes a change only once the disk has it.
 
-import { freeze, produce } from 'immer';
+import { Immer } from 'immer';
 import pLimit from 'p-limit';
 import { createSignal, type Signal } from '../helpers/signal';
 import type { SqlConnection } from '../platform/database/types';
 import { dropTables, migrate } from './migrate';
 import { createQueries } from './queries';
 import type { Contents, State } from './state';
+
+// Freezing would look through every large table at every step.
+const { produce } = new Immer({ autoFreeze: false });
 
 /** A write that failed twice. Nothing of it was kept. */
 export class SaveError extends Error {
@@ -60,7 +63,7 @@ export async function openStore(
   async function prepare(contents: () => Partial<Contents>): Promise<State> {
     if ((await migrate(connection)) === 0)
       await queries.insertContents(contents());
-    return freeze(await queries.loadState(), true);
+    return queries.loadState();
   }
 
   await connection.execute(

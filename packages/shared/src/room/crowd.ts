@@ -5,7 +5,8 @@ import type { AnimationId } from '../cats/animationIds';
 import type { EffectId } from './scenery/effects';
 import type { Segment } from './simulation/types';
 
-const STIRRING_AT_ONCE = 6;
+const SMALLEST_CROWD = 9;
+const STIRRING_AT_ONCE = 3;
 const RESTING: readonly AnimationId[] = [
   'sit',
   'loaf',
@@ -23,5 +24,9 @@ export function keepsStill(
   const isResting =
     RESTING.includes(animation) &&
     (!effect || LASTING_EFFECTS.includes(effect));
-  return isResting && Math.round(endAt) % catCount >= STIRRING_AT_ONCE;
+  return (
+    isResting &&
+    catCount >= SMALLEST_CROWD &&
+    Math.round(endAt) % catCount >= STIRRING_AT_ONCE
+  );
 }

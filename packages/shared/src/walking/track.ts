@@ -8,12 +8,12 @@ import { STRIDE_CM } from './stride';
 
 const FIX_LASTS_MS = 15 * SECOND;
 /** After a longer silence, the walker may have another gait. */
-const GAIT_LASTS_MS = 2 * MINUTE;
+const GAIT_LASTS_MS = 5 * MINUTE;
 const WORST_ACCURACY_M = 25;
 const STEPS_BETWEEN_MARKS = 10;
 const MARKS_IN_STRETCH = 4;
 /** End-to-end distance over path length. */
-const STRAIGHTNESS = 0.95;
+const STRAIGHTNESS = 0.98;
 /** Shorter steps than this mean that the path doubled back between marks. */
 const SHORTEST_STEP_CM = 40;
 const STRETCHES_KEPT = 15;
