@@ -12,6 +12,9 @@ import RoomCat from './RoomCat';
 import RoomObject from './RoomObject';
 import { useHasPainted } from './useHasPainted';
 
+/** Posing more than this before the first frame would hold up the opening. */
+const MOST_CATS_AT_ONCE = 32;
+
 /** Within a showing, changes render in slices, so drawing a new clip drops no frame. */
 function useUnhurriedScene(): Scene | null {
   const { scene } = useServices().roomLife;
@@ -19,7 +22,11 @@ function useUnhurriedScene(): Scene | null {
   useLayoutEffect(() => {
     setShown(scene.get());
     return scene.subscribe((next, before) => {
-      if (!next?.isLive || next.showing === before?.showing)
+      if (
+        !next?.isLive ||
+        next.showing === before?.showing ||
+        next.cats.length > MOST_CATS_AT_ONCE
+      )
         startTransition(() => setShown(next));
       else setShown(next);
     });
