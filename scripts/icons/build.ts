@@ -8,7 +8,7 @@ import { DRAWN_ICONS } from './drawn';
 
 const TAKEN =
   `alarm-clock archive battery-full battery-low battery-medium bell bell-off bell-ring
-  book-open box check chevron-left chevron-right chevron-up circle-info clock close
+  book-open box check chevron-down chevron-left chevron-right chevron-up circle-info clock close
   cpu door-closed download eraser fish flag flip-horizontal-2 gift grid-3x3 hand heart home
   lock map-pin moon move music pause pencil play plus redo reload repeat settings-cog
   shield smartphone snowflake sofa stop store sun thermometer trash undo upload users
