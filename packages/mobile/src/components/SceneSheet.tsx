@@ -52,6 +52,7 @@ export default function SceneSheet({
   initialStop = 0,
   children,
 }: Props) {
+  const { colors } = useTheme();
   return (
     <BottomSheet
       snapPoints={stops}
@@ -65,7 +66,12 @@ export default function SceneSheet({
       handleComponent={Handle}
       backgroundComponent={Background}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
+      <BottomSheetScrollView
+        contentContainerStyle={[
+          styles.content,
+          { backgroundColor: colors.background },
+        ]}
+      >
         {children}
       </BottomSheetScrollView>
     </BottomSheet>
