@@ -1,6 +1,10 @@
 // Questions that services and screens both ask of the state.
 
-import { stepsLeft, type Alarm } from '@pawchime/shared/alarms/alarm';
+import {
+  stepsLeft,
+  type Alarm,
+  type Position,
+} from '@pawchime/shared/alarms/alarm';
 import type { Cat } from './schema/cats';
 import type { Walk } from './schema/walking';
 import type { State } from './state';
@@ -15,6 +19,10 @@ export function nearestAlarm(state: State): Alarm | undefined {
   const left = (alarm: Alarm) =>
     stepsLeft(alarm, state.odometer, state.settings.strideCm);
   return alarmsIn(state, 'armed').sort((a, b) => left(a) - left(b))[0];
+}
+
+export function walkedOn(state: State, date: string): Position {
+  return state.days[date] ?? { steps: 0, cm: 0 };
 }
 
 export function openWalk(state: State): Walk | undefined {

@@ -1,6 +1,6 @@
 // The widget's picture: a cat on the window seat, sitting or being petted.
 
-import { catClip } from '../cats/catClip';
+import { catClip, catStill } from '../cats/catClip';
 import { CAT_SIZE, type CatAppearance } from '../cats/look';
 import { DEFAULT_LOOK } from '../cats/swatches';
 import { colorOf, recolored, type PixelImage } from '../pixels/image';
@@ -36,14 +36,12 @@ const QUESTION_MARK = `
 function missingCat(): PixelImage {
   const paint = new Painter({ ...SEAT, width: CAT_SIZE + 1 });
   const anyCat = { ...DEFAULT_LOOK, drawing: null, isAngel: false };
-  const [frame] = catClip(anyCat, 'sit').frames;
   const blank = colorOf(cream[4]);
-  if (frame)
-    paint.stamp(
-      recolored(frame, () => blank),
-      SEAT.x,
-      SEAT.y
-    );
+  paint.stamp(
+    recolored(catStill(anyCat), () => blank),
+    SEAT.x,
+    SEAT.y
+  );
   outline(paint.image, cream[0]);
   paint.grid(-5, -10, QUESTION_MARK, { q: amber[1] });
   return paint.image;
@@ -60,7 +58,7 @@ export function widgetPicture(
     image && paint.stamp(image, x, SEAT.y);
 
   if (!cat) place(missingCat());
-  else if (pose === 'sitting') place(catClip(cat, 'sit').frames[0]);
+  else if (pose === 'sitting') place(catStill(cat));
   else {
     place(catClip(cat, 'petted').frames[pose]);
     place(EFFECTS.hearts.frames[pose + 2], HEARTS_X);

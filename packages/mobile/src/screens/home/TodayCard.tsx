@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import CoinPill from '../../components/CoinPill';
+import { walkedOn } from '../../db/selectors';
 import { useFormat } from '../../hooks/useFormat';
 import { useLocalTime } from '../../hooks/useNow';
 import { useStore } from '../../hooks/useStore';
@@ -15,9 +16,7 @@ export default function TodayCard() {
   const { t } = useTranslation();
   const format = useFormat();
   const { date } = useLocalTime();
-  const { steps, cm } = useStore(
-    state => state.days[date] ?? { steps: 0, cm: 0 }
-  );
+  const { steps, cm } = useStore(state => walkedOn(state, date));
   const coins = useStore(state => state.wallet.coins);
   return (
     <Card style={styles.card}>

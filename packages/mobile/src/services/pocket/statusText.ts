@@ -2,7 +2,7 @@
 
 import { amountLeft, progressOf } from '@pawchime/shared/alarms/alarm';
 import { localTime } from '@pawchime/shared/time/localTime';
-import { alarmsIn, nearestAlarm, openWalk } from '../../db/selectors';
+import { alarmsIn, nearestAlarm, openWalk, walkedOn } from '../../db/selectors';
 import type { LiveStatus } from '../../platform/pocket/types';
 import type { Core } from '../core/core';
 
@@ -17,8 +17,8 @@ export function currentStatus(core: Core): LiveStatus {
 
   const format = core.format();
   const walk = openWalk(state);
-  const today = state.days[localTime(clock.now(), clock.timeZone()).date];
-  const { steps, cm } = walk ?? today ?? { steps: 0, cm: 0 };
+  const { date } = localTime(clock.now(), clock.timeZone());
+  const { steps, cm } = walk ?? walkedOn(state, date);
   const count = {
     title: t(walk ? 'pocket.thisWalk' : 'pocket.today', { count: steps }),
     chip: format.number(steps),

@@ -16,7 +16,7 @@ import type {
 import { localTime, MINUTE } from '@pawchime/shared/time/localTime';
 import type { Cat } from '../../db/schema/cats';
 import type { Walk } from '../../db/schema/walking';
-import { finishedWalks } from '../../db/selectors';
+import { finishedWalks, walkedOn } from '../../db/selectors';
 import type { State } from '../../db/state';
 import type { Core } from '../core/core';
 import { createPreparedReplies } from './preparedReplies';
@@ -51,7 +51,7 @@ export function createVoices(core: Core) {
       mood: moodOf(cat, now),
       temperature: ambienceAt(now, clock.timeZone()).temperature,
       dayPart: dayPartOf(hour),
-      stepsToday: state.days[date]?.steps ?? 0,
+      stepsToday: walkedOn(state, date).steps,
       justWalked: justEndedWalk(state, now) !== undefined,
       isAngel: cat.isAngel,
       isVisitor: cat.origin === 'visitor',

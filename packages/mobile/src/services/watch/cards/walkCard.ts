@@ -18,6 +18,7 @@ import {
   companionOf,
   finishedWalks,
   openWalk,
+  walkedOn,
 } from '../../../db/selectors';
 import { waitingMeetings } from '../../encounters/meetings';
 import { button } from '../actions';
@@ -59,7 +60,7 @@ export function walkCard(easel: Easel): WatchCard {
   const { state, t, format, today, needsPhone } = easel;
   const walk = openWalk(state);
   const alarm = followedAlarm(state);
-  const { steps, cm } = walk ?? state.days[today] ?? { steps: 0, cm: 0 };
+  const { steps, cm } = walk ?? walkedOn(state, today);
   const distance = format.distance(cm);
   const [detail, ...footnotes] = [
     needsPhone && t('watch.openToCount'),
