@@ -6,11 +6,12 @@ import App from '@pawchime/mobile/App';
 import { useSignal } from '@pawchime/mobile/src/hooks/useStore';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import Bench from './bench/Bench';
 import './bench/bench.css';
 import { createBrowserPhone } from './bench/browserPhone';
 import { createControls } from './bench/controls';
-import { hideScreensAsPhonesDo } from './bench/hiddenScreens';
+import './bench/hiddenScreens.css';
 
 const BENCH_FITS_FROM = 760;
 
@@ -21,7 +22,7 @@ function showBench(): void {
 }
 
 function runApp(): void {
-  hideScreensAsPhonesDo();
+  enableScreens();
   const phone = createBrowserPhone();
   window.pawchime = window.parent.pawchime = createControls(phone);
   phone.start();

@@ -1,5 +1,6 @@
 // A pixel icon. It is decoration: whatever holds it carries the label.
 
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import ICONS from '../assets/icons.json';
@@ -14,7 +15,7 @@ interface Props {
   size?: 12 | 24 | 48;
 }
 
-export default function Icon({ name, color = 'text', size = 24 }: Props) {
+export default memo(function Icon({ name, color = 'text', size = 24 }: Props) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -23,4 +24,4 @@ export default function Icon({ name, color = 'text', size = 24 }: Props) {
       </Svg>
     </View>
   );
-}
+});

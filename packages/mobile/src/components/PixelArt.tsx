@@ -1,11 +1,10 @@
-// Draws a pixel image sharply, as one path for each colour.
+// Draws a pixel image sharply.
 
 import type { PixelImage } from '@pawchime/shared/pixels/image';
-import { tracePaths } from '@pawchime/shared/pixels/paths';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { pixelScale } from '../helpers/pixelScale';
+import PixelPaths from './PixelPaths';
 
 interface Props {
   image: PixelImage;
@@ -13,32 +12,26 @@ interface Props {
   scale: number;
   /** Shows only this many pixels from the left. */
   columns?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 export default memo(function PixelArt({
   image,
   scale,
   columns = image.width,
+  style,
 }: Props) {
   const size = pixelScale(scale);
   return (
-    // Svg cuts a size given to it down to whole points, so a view holds the size.
     <View
       aria-hidden
       style={[
         styles.art,
         { width: columns * size, height: image.height * size },
+        style,
       ]}
     >
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 0 ${columns} ${image.height}`}
-      >
-        {tracePaths(image).map(path => (
-          <Path key={path.fill} {...path} />
-        ))}
-      </Svg>
+      <PixelPaths image={image} columns={columns} />
     </View>
   );
 });

@@ -8,7 +8,7 @@ import {
   type PixelImage,
 } from '@pawchime/shared/pixels/image';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   css,
   steps,
@@ -18,6 +18,7 @@ import Animated, {
 import { pixelScale } from '../helpers/pixelScale';
 import { useIsVisible } from '../hooks/useIsVisible';
 import PixelArt from './PixelArt';
+import PixelPaths from './PixelPaths';
 
 const strips = new WeakMap<Clip, { id: number; image: PixelImage }>();
 let stripCount = 0;
@@ -54,35 +55,52 @@ interface Props {
   clip: Clip;
   scale: number;
   speed?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
-export default memo(function Sprite({ clip, scale, speed = 1 }: Props) {
+function Strip({
+  clip,
+  scale,
+  speed = 1,
+  first,
+}: Props & { first: PixelImage }) {
   const isVisible = useIsVisible();
-  const isStill = useReducedMotion();
   const { frames, frameMs, loops } = clip;
-  const [first] = frames;
-  if (!first) return null;
-  if (isStill || frames.length === 1)
-    return <PixelArt image={first} scale={scale} />;
-
-  const strip = stripOf(clip, first);
-  const width = first.width * pixelScale(scale);
+  const { id, image } = stripOf(clip, first);
   return (
-    <View style={[styles.window, { width }]}>
-      <Animated.View
-        key={strip.id}
-        style={{
-          width: width * frames.length,
-          animationName: slideBy(width * (frames.length - 1)),
-          animationDuration: (frameMs * frames.length) / speed,
-          animationTimingFunction: steps(frames.length, 'jump-none'),
-          animationIterationCount: loops ? 'infinite' : 1,
-          animationFillMode: 'forwards',
-          animationPlayState: isVisible ? 'running' : 'paused',
-        }}
-      >
-        <PixelArt image={strip.image} scale={scale} />
-      </Animated.View>
+    <Animated.View
+      // A loop may start anywhere, so it takes over the last loop's views.
+      key={loops ? 'loop' : id}
+      style={{
+        width: image.width * scale,
+        height: image.height * scale,
+        animationName: slideBy((image.width - first.width) * scale),
+        animationDuration: (frameMs * frames.length) / speed,
+        animationTimingFunction: steps(frames.length, 'jump-none'),
+        animationIterationCount: loops ? 'infinite' : 1,
+        animationFillMode: 'forwards',
+        animationPlayState: isVisible ? 'running' : 'paused',
+      }}
+    >
+      <PixelPaths image={image} />
+    </Animated.View>
+  );
+}
+
+export default memo(function Sprite({ clip, scale, speed, style }: Props) {
+  const isStill = useReducedMotion();
+  const [first] = clip.frames;
+  if (!first) return null;
+  if (isStill || clip.frames.length === 1)
+    return <PixelArt image={first} scale={scale} style={style} />;
+
+  const size = pixelScale(scale);
+  return (
+    <View
+      aria-hidden
+      style={[styles.window, { width: first.width * size }, style]}
+    >
+      <Strip clip={clip} first={first} scale={size} speed={speed} />
     </View>
   );
 });

@@ -8,7 +8,7 @@ import {
   type StreetLayer,
 } from '@pawchime/shared/street/streetLayers';
 import { SECOND } from '@pawchime/shared/time/localTime';
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import {
   PixelRatio,
   StyleSheet,
@@ -58,14 +58,14 @@ function Layer({ layer: { image, top, speed }, scale, walked }: LayerProps) {
   );
 }
 
-function Layers({
+const Layers = memo(function Layers({
   ambience,
   ...props
 }: Omit<LayerProps, 'layer'> & { ambience: Ambience }) {
   return streetLayers(ambience).map(layer => (
     <Layer key={layer.speed} layer={layer} {...props} />
   ));
-}
+});
 
 interface Props {
   /** A sharp size, from `pixelScale`. */

@@ -1,20 +1,24 @@
 // The street outside, where the companion waits and says hello.
 
 import { dayPartOf } from '@pawchime/shared/personality/types';
+import { localTime } from '@pawchime/shared/time/localTime';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import StreetFigure from '../../components/StreetFigure';
 import StreetScene from '../../components/StreetScene';
 import { companionOf } from '../../db/selectors';
 import { pixelScale } from '../../helpers/pixelScale';
-import { useLocalTime } from '../../hooks/useNow';
+import { useClock } from '../../hooks/useNow';
 import { useStore } from '../../hooks/useStore';
 
 const SHORT_SCREEN = 700;
 
+const dayPartAt = (at: number, timeZone: string) =>
+  dayPartOf(localTime(at, timeZone).hour);
+
 export default function HomeHero({ apron }: { apron: number }) {
   const { t } = useTranslation();
-  const { hour } = useLocalTime();
+  const dayPart = useClock(dayPartAt);
   const companion = useStore(companionOf);
   const scale = pixelScale(
     useWindowDimensions().height < SHORT_SCREEN ? 1.5 : 2
@@ -27,7 +31,7 @@ export default function HomeHero({ apron }: { apron: number }) {
           animation="sit"
           scale={scale}
           across={0.5}
-          says={t(`home.${dayPartOf(hour)}`)}
+          says={t(`home.${dayPart}`)}
         />
       )}
     </StreetScene>

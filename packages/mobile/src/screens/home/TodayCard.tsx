@@ -1,5 +1,6 @@
 // Today's steps and distance, and the fish coins to spend.
 
+import { localTime } from '@pawchime/shared/time/localTime';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -7,15 +8,17 @@ import Card from '../../components/Card';
 import CoinPill from '../../components/CoinPill';
 import { walkedOn } from '../../db/selectors';
 import { useFormat } from '../../hooks/useFormat';
-import { useLocalTime } from '../../hooks/useNow';
+import { useClock } from '../../hooks/useNow';
 import { useStore } from '../../hooks/useStore';
 import { SPACE } from '../../theme/theme';
 import PartialDayNote from '../pocket/PartialDayNote';
 
+const dateAt = (at: number, timeZone: string) => localTime(at, timeZone).date;
+
 export default function TodayCard() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { date } = useLocalTime();
+  const date = useClock(dateAt);
   const { steps, cm } = useStore(state => walkedOn(state, date));
   const coins = useStore(state => state.wallet.coins);
   return (

@@ -2,7 +2,7 @@
 
 import { moodOf } from '@pawchime/shared/care/mood';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -20,7 +20,6 @@ import { isAway } from '../../db/selectors';
 import { useNow } from '../../hooks/useNow';
 import { useSignal, useStore } from '../../hooks/useStore';
 import { SPACE } from '../../theme/theme';
-import { useHasPainted } from './useHasPainted';
 import { useScene } from './useScene';
 
 const CATS_PER_PAGE = 12;
@@ -38,7 +37,10 @@ const CatRow = memo(function CatRow({ cat, mood, says }: Props) {
   const navigation = useNavigation();
   const { id, name, visitPeer: peer } = cat;
   const behaviourId = useScene(
-    scene => scene.cats.find(each => each.id === id)?.behaviourId
+    useCallback(
+      scene => scene.cats.find(each => each.id === id)?.behaviourId,
+      [id]
+    )
   );
   const doing = isAway(cat)
     ? t('room.awayWith', { peer })
@@ -93,10 +95,7 @@ export default function CatList({ roomId }: { roomId: string }) {
     Object.values(state.cats).filter(cat => cat.roomId === roomId)
   );
   const [shownCount, setShownCount] = useState(CATS_PER_PAGE);
-  // The list starts out of sight, so the scene is drawn first.
-  const isLive = useScene(scene => scene.isLive);
-  const hasPainted = useHasPainted(isLive);
-  if (!isLive || !hasPainted || cats.length === 0) return null;
+  if (cats.length === 0) return null;
   return (
     <Section title={t('room.cats', { count: cats.length })}>
       <RowList>

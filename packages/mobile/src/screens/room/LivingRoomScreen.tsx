@@ -1,7 +1,7 @@
 // The current room, alive while it is in view, under a sheet of things to do.
 
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import SceneSheet, { SHEET_HANDLE_HEIGHT } from '../../components/SceneSheet';
 import { useServices } from '../../context/ServicesContext';
@@ -12,6 +12,8 @@ import CatList from './CatList';
 import EmptyRoomCard from './EmptyRoomCard';
 import RoomControls, { CONTROLS_HEIGHT } from './RoomControls';
 import RoomScene from './RoomScene';
+import { useHasPainted } from './useHasPainted';
+import WhileRaised from './WhileRaised';
 
 /** The lines of text in the controls, which grow with the user's text size. */
 const CONTROLS_TEXT_HEIGHT = 60;
@@ -19,12 +21,17 @@ const HIGH_SHEET = '68%';
 
 /** By itself, so that coming and going does not render the whole screen. */
 function Watcher() {
-  const { roomLife } = useServices();
+  const { roomLife, sound } = useServices();
   const isVisible = useIsVisible();
   // Before the first paint, so that no cat is seen where it was last time.
   useLayoutEffect(() => {
     if (isVisible) return roomLife.watch();
   }, [isVisible, roomLife]);
+  // The picture comes first: starting a tune can take a while.
+  const mayPlayMusic = useHasPainted(isVisible) && isVisible;
+  useEffect(() => {
+    if (mayPlayMusic) return sound.enterRoom();
+  }, [mayPlayMusic, sound]);
   return null;
 }
 
@@ -49,7 +56,9 @@ export default function LivingRoomScreen() {
       <SceneSheet stops={[lowSheet, HIGH_SHEET]}>
         <RoomControls room={room} />
         <PlayingTapeCallout />
-        <CatList roomId={room.id} />
+        <WhileRaised>
+          <CatList roomId={room.id} />
+        </WhileRaised>
       </SceneSheet>
       <Watcher />
     </View>

@@ -3,7 +3,14 @@
 import type { Point } from '@pawchime/shared/pixels/image';
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
 import type { Segment } from '@pawchime/shared/room/simulation/types';
-import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -14,7 +21,6 @@ import { useSignal, useStore } from '../../hooks/useStore';
 import { SPACE } from '../../theme/theme';
 import type { RoomFrame } from './roomFrame';
 import { useHasPainted } from './useHasPainted';
-import { useScene } from './useScene';
 import { useTravel } from './useTravel';
 
 const WIDEST = 248;
@@ -70,10 +76,13 @@ function Bubble({ line, segment, frame: { scale, bounds } }: Props) {
 
 export default function RoomBubble({ frame }: { frame: RoomFrame }) {
   const { t } = useTranslation();
-  const remark = useSignal(useServices().roomLife.remark);
+  const { roomLife } = useServices();
+  const remark = useSignal(roomLife.remark);
   const name = useStore(state => state.cats[remark?.catId ?? '']?.name);
-  const segment = useScene(
-    scene => scene.cats.find(cat => cat.id === remark?.catId)?.segment
+  const segment = useSyncExternalStore(
+    roomLife.scene.subscribe,
+    () =>
+      roomLife.scene.get()?.cats.find(cat => cat.id === remark?.catId)?.segment
   );
 
   // Chatter is left for the reader to find: announced, it would talk over them.

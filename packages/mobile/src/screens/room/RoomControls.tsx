@@ -13,6 +13,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { Room } from '../../db/schema/rooms';
 import { useAmbience } from '../../hooks/useNow';
 import { useSignal } from '../../hooks/useStore';
+import type { Scene } from '../../services/roomLife/stage';
 import { roomName } from '../../services/rooms/roomName';
 import { SPACE } from '../../theme/theme';
 import { WAND_START } from './FeatherWand';
@@ -33,6 +34,8 @@ const PLACES = [
   { route: 'Tapes', icon: 'cassette', label: 'room.tapes' },
   { route: 'CatStudio', icon: 'paw', label: 'room.studio' },
 ] as const;
+
+const showsCats = (scene: Scene) => scene.cats.length > 0;
 
 function CareTiles() {
   const { t } = useTranslation();
@@ -70,7 +73,7 @@ export default function RoomControls({ room }: { room: Room }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { temperature, season } = useAmbience();
-  const hasCats = useScene(scene => scene.cats.length > 0);
+  const hasCats = useScene(showsCats);
   return (
     <View style={styles.controls}>
       <View style={styles.row}>

@@ -9,9 +9,12 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useSignal } from '../../hooks/useStore';
+import type { Scene } from '../../services/roomLife/stage';
 import RoomItem from './RoomItem';
 import TapSpot from './TapSpot';
 import { useScene } from './useScene';
+
+const showsFood = (scene: Scene) => scene.hasFood;
 
 interface Props {
   items: readonly PlacedItem[];
@@ -22,7 +25,7 @@ interface Props {
 export default function RoomFurniture({ items, lighting, scale }: Props) {
   const { t } = useTranslation();
   const { roomLife } = useServices();
-  const hasFood = useScene(scene => scene.hasFood) ?? true;
+  const hasFood = useScene(showsFood) ?? true;
   const isServing = useSignal(roomLife.serving) !== null;
   return items.map(item => {
     const isBowl = holdsFood(item.catalogId);

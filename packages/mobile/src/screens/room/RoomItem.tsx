@@ -8,7 +8,7 @@ import {
 } from '@pawchime/shared/room/scenery/itemLight';
 import { memo } from 'react';
 import PixelArt from '../../components/PixelArt';
-import Placed from './Placed';
+import { placedAt } from './placedAt';
 
 interface Props {
   item: PlacedItem;
@@ -26,15 +26,20 @@ export default memo(function RoomItem({
 }: Props) {
   const { back, front, left, top } = litItemArt(item, lighting, isEmpty);
   const depth = itemDepth(item);
+  const corner = { x: left, y: top };
   return (
     <>
-      <Placed x={left} y={top} depth={depth.back} scale={scale}>
-        <PixelArt image={back} scale={scale} />
-      </Placed>
+      <PixelArt
+        image={back}
+        scale={scale}
+        style={placedAt(corner, scale, depth.back)}
+      />
       {front && (
-        <Placed x={left} y={top} depth={depth.front} scale={scale}>
-          <PixelArt image={front} scale={scale} />
-        </Placed>
+        <PixelArt
+          image={front}
+          scale={scale}
+          style={placedAt(corner, scale, depth.front)}
+        />
       )}
     </>
   );

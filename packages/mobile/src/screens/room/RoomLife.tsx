@@ -2,37 +2,20 @@
 
 import type { Ambience } from '@pawchime/shared/room/ambience';
 import { keepsStill } from '@pawchime/shared/room/crowd';
-import { positionAt } from '@pawchime/shared/room/simulation/motion';
-import { startTransition, useLayoutEffect, useMemo, useState } from 'react';
+import {
+  positionAt,
+  type Motion,
+} from '@pawchime/shared/room/simulation/motion';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../context/ServicesContext';
 import { useStore } from '../../hooks/useStore';
 import type { Scene } from '../../services/roomLife/stage';
 import RoomCat from './RoomCat';
 import RoomObject from './RoomObject';
 import { useHasPainted } from './useHasPainted';
+import { useScene } from './useScene';
 
-/** Posing more than this before the first frame would hold up the opening. */
-const MOST_CATS_AT_ONCE = 32;
-
-/** Within a showing, changes render in slices, so drawing a new clip drops no frame. */
-function useUnhurriedScene(): Scene | null {
-  const { scene } = useServices().roomLife;
-  const [shown, setShown] = useState(scene.get);
-  useLayoutEffect(() => {
-    setShown(scene.get());
-    return scene.subscribe((next, before) => {
-      if (
-        !next?.isLive ||
-        next.showing === before?.showing ||
-        next.cats.length > MOST_CATS_AT_ONCE
-      )
-        startTransition(() => setShown(next));
-      else setShown(next);
-    });
-  }, [scene]);
-  return shown;
-}
+const whole = (scene: Scene) => scene;
 
 interface Props {
   roomId: string;
@@ -43,28 +26,31 @@ interface Props {
 export default function RoomLife({ roomId, ambience, scale }: Props) {
   const { t } = useTranslation();
   const hint = useMemo(() => t('room.petHint'), [t]);
-  const scene = useUnhurriedScene();
-  const hasPainted = useHasPainted(scene?.showing ?? 0) && !!scene?.isLive;
+  const scene = useScene(whole);
+  const hasPainted = useHasPainted(scene?.showing ?? 0);
   const cats = useStore(state => state.cats);
   if (scene?.roomId !== roomId) return null;
-  const look = { ambience, scale, hasPainted };
+
+  const views = new Map(scene.cats.map(view => [view.id, view]));
+  const placing = (motion: Motion) => ({
+    ambience,
+    scale,
+    depth: positionAt(motion, scene.at).depth,
+    isUnderWay: motion.from !== motion.to && scene.isLive && hasPainted,
+  });
   return (
     <>
-      {scene.cats.map(view => {
-        const cat = cats[view.id];
-        const { depth } = positionAt(view.segment, scene.at);
+      {Object.values(cats).map(cat => {
+        const view = views.get(cat.id);
         return (
-          cat && (
+          view && (
             <RoomCat
-              key={view.id}
+              key={cat.id}
               cat={cat}
               view={view}
-              depth={depth}
               hint={hint}
-              isStill={
-                !hasPainted || keepsStill(view.segment, scene.cats.length)
-              }
-              {...look}
+              isStill={keepsStill(view.segment, views.size)}
+              {...placing(view.segment)}
             />
           )
         );
@@ -73,9 +59,8 @@ export default function RoomLife({ roomId, ambience, scale }: Props) {
         <RoomObject
           key={view.id}
           view={view}
-          depth={positionAt(view.motion, scene.at).depth}
           isInAir={view.motion.arc > 0 && scene.at < view.motion.endAt}
-          {...look}
+          {...placing(view.motion)}
         />
       ))}
     </>

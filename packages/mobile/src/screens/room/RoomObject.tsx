@@ -25,7 +25,7 @@ interface Props {
   isInAir: boolean;
   ambience: Ambience;
   scale: number;
-  hasPainted: boolean;
+  isUnderWay: boolean;
 }
 
 export default memo(function RoomObject({
@@ -34,12 +34,12 @@ export default memo(function RoomObject({
   isInAir,
   ambience,
   scale,
-  hasPainted,
+  isUnderWay,
 }: Props) {
   const { t } = useTranslation();
   const { roomLife } = useServices();
   const language = useStore(({ settings }) => settings.language);
-  const { glide, hop } = useTravel(motion, scale, hasPainted);
+  const { glide, hop } = useTravel(motion, scale, isUnderWay);
   const isSpilled = state === 'fallen' && !isInAir;
   const art =
     state === 'souvenir'

@@ -1,10 +1,9 @@
 // The living room as a picture that fills its parent, with its cats and its toy.
 
-import { useEffect, useMemo } from 'react';
-import { StatusBar } from 'react-native';
+import { useMemo } from 'react';
+import StatusBarTint from '../../components/StatusBarTint';
 import { useServices } from '../../context/ServicesContext';
 import type { Room } from '../../db/schema/rooms';
-import { useIsVisible } from '../../hooks/useIsVisible';
 import { useSignal, useStore } from '../../hooks/useStore';
 import { itemsIn } from '../../services/roomLife/roomContents';
 import FeatherWand from './FeatherWand';
@@ -14,7 +13,6 @@ import { frameRoom, type Viewport } from './roomFrame';
 import RoomFurniture from './RoomFurniture';
 import RoomLife from './RoomLife';
 import RoomTopBar from './RoomTopBar';
-import { useHasPainted } from './useHasPainted';
 import { useLighting } from './useLighting';
 import WindowWeather from './WindowWeather';
 
@@ -23,8 +21,7 @@ interface Props extends Omit<Viewport, 'top'> {
 }
 
 export default function RoomScene({ room, width, height, bottom }: Props) {
-  const { roomLife, sound } = useServices();
-  const isVisible = useIsVisible();
+  const { roomLife } = useServices();
   const isToyOut = useSignal(roomLife.toy) !== null;
   const items = useStore(state => itemsIn(state, room.id));
   const lighting = useLighting(room.backgroundId, items);
@@ -33,20 +30,13 @@ export default function RoomScene({ room, width, height, bottom }: Props) {
     () => frameRoom({ width, height, top: 0, bottom }),
     [width, height, bottom]
   );
-  // The picture comes first: starting a tune can take a while.
-  const mayPlayMusic = useHasPainted(isVisible) && isVisible;
-  useEffect(() => {
-    if (mayPlayMusic) return sound.enterRoom();
-  }, [mayPlayMusic, sound]);
 
   const { scale } = frame;
   const { ambience } = lighting;
   const isWallPale = ambience.light === 'day' && room.backgroundId !== 'loft';
   return (
     <>
-      {isVisible && (
-        <StatusBar barStyle={isWallPale ? 'dark-content' : 'light-content'} />
-      )}
+      <StatusBarTint isOverPale={isWallPale} />
       <RoomBackdrop frame={frame} lighting={lighting}>
         <WindowWeather lighting={lighting} scale={scale} />
         <RoomLife roomId={room.id} ambience={ambience} scale={scale} />

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import Sprite from '../../components/Sprite';
 import Touchable from '../../components/Touchable';
 import { TOUCH_TARGET } from '../../theme/theme';
-import Placed from './Placed';
+import { placedAt } from './placedAt';
 
 /** Both in room pixels from the thing's foot. */
 const MIDDLE_RISE = 6;
@@ -31,17 +31,18 @@ export default function TapSpot({
   sparkles,
   onPress,
 }: Props) {
+  const sparkleAt = {
+    x: foot.x + SPARKLE_CORNER.x,
+    y: foot.y + SPARKLE_CORNER.y,
+  };
   return (
     <>
       {sparkles && (
-        <Placed
-          x={foot.x + SPARKLE_CORNER.x}
-          y={foot.y + SPARKLE_CORNER.y}
-          depth={OVERLAY_DEPTH}
+        <Sprite
+          clip={EFFECTS.sparkle}
           scale={scale}
-        >
-          <Sprite clip={EFFECTS.sparkle} scale={scale} />
-        </Placed>
+          style={placedAt(sparkleAt, scale, OVERLAY_DEPTH)}
+        />
       )}
       <Touchable
         label={label}

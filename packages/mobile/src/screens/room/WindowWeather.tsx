@@ -11,7 +11,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import Sprite from '../../components/Sprite';
 import { useServices } from '../../context/ServicesContext';
 import { useIsVisible } from '../../hooks/useIsVisible';
-import Placed from './Placed';
+import { placedAt } from './placedAt';
 import { useHasPainted } from './useHasPainted';
 
 const FRAMES_PER_REEL = 12;
@@ -50,10 +50,6 @@ export default function WindowWeather({ lighting, scale }: Props) {
   }, [reel, clock, isMoving, played]);
 
   return (
-    reel && (
-      <Placed x={WINDOW.x} y={WINDOW.y} scale={scale}>
-        <Sprite clip={reel} scale={scale} />
-      </Placed>
-    )
+    reel && <Sprite clip={reel} scale={scale} style={placedAt(WINDOW, scale)} />
   );
 }

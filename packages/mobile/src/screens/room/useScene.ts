@@ -1,16 +1,28 @@
-// A part of the living room's scene. It renders again only when that part changes.
+// A part of the living room's scene. A new showing is drawn at once. Other
+// changes render in slices, so that drawing a new clip drops no frame.
 
-import { useSyncExternalStore } from 'react';
+import { startTransition, useLayoutEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { Scene } from '../../services/roomLife/stage';
 
-/** `select` must not build a new object. */
+/** `select` must keep its identity, and must not build a new object. */
 export function useScene<Part>(
   select: (scene: Scene) => Part
 ): Part | undefined {
   const { scene } = useServices().roomLife;
-  return useSyncExternalStore(scene.subscribe, () => {
-    const current = scene.get();
-    return current ? select(current) : undefined;
-  });
+  const [shown, setShown] = useState(() => partOf(scene.get(), select));
+  useLayoutEffect(() => {
+    setShown(partOf(scene.get(), select));
+    return scene.subscribe((next, before) => {
+      const part = partOf(next, select);
+      if (next?.isLive && next.showing !== before?.showing) setShown(part);
+      else if (part !== partOf(before, select))
+        startTransition(() => setShown(part));
+    });
+  }, [scene, select]);
+  return shown;
+}
+
+function partOf<Part>(scene: Scene | null, select: (scene: Scene) => Part) {
+  return scene ? select(scene) : undefined;
 }

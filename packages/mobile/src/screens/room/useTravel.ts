@@ -21,7 +21,7 @@ import { useServices } from '../../context/ServicesContext';
 /** The rising half of a parabola. */
 const RISE = cubicBezier(1 / 3, 2 / 3, 2 / 3, 1);
 
-interface Travel {
+export interface Travel {
   /** Carries a view along the straight line. */
   glide: CSSStyle<ViewStyle>;
   /** Lifts a view inside it through the arc, leaving any shadow below. */
@@ -79,20 +79,20 @@ function travelOf(
   };
 }
 
-/** A glide starts where the view was last drawn, so it waits for `hasPainted`. */
+/** A glide starts where the view was last drawn, so `isUnderWay` must wait for a frame. */
 export function useTravel(
   motion: Motion,
   scale: number,
-  hasPainted: boolean
+  isUnderWay: boolean
 ): Travel {
-  const { clock } = useServices();
+  const { roomLife } = useServices();
   const isStill = useReducedMotion();
   return useMemo(() => {
-    const now = clock.now();
+    const now = roomLife.now();
     if (isStill || motion.from === motion.to || now >= motion.endAt)
       return { glide: standingAt(motion.to, scale) };
-    return hasPainted
+    return isUnderWay
       ? travelOf(motion, scale, motion.endAt - now)
       : { glide: standingAt(positionAt(motion, now).point, scale) };
-  }, [clock, hasPainted, isStill, motion, scale]);
+  }, [isStill, isUnderWay, motion, roomLife, scale]);
 }

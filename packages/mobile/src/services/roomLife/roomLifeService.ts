@@ -16,7 +16,7 @@ import { createFleeting } from './fleeting';
 import { itemsIn } from './roomContents';
 import { createStage } from './stage';
 import { createVoices, justEndedWalk, type Occasion } from './voices';
-import { warmUpAfterLaunch } from './warmUp';
+import { warmUpOnOpening } from './warmUp';
 
 const BUBBLE_MS = 5 * SECOND;
 const QUIET_AFTER_SPEECH_MS = 14 * SECOND;
@@ -77,9 +77,9 @@ export function createRoomLifeService(core: Core & { sound: SoundService }) {
     stage.direct((room, at) => room.greet(at));
   }
 
-  warmUpAfterLaunch(core, stage.layOut);
+  warmUpOnOpening(core, stage.layOut);
   stage.scene.subscribe((scene, before) => {
-    if (!scene || !before?.isLive) return;
+    if (!scene?.isLive || !before?.isLive) return;
     if (hasObjectLanded(scene, before)) playUnasked('thud');
     const speaker =
       newGreeter(scene, before) ??
@@ -94,6 +94,7 @@ export function createRoomLifeService(core: Core & { sound: SoundService }) {
 
   return {
     scene: stage.scene,
+    now: stage.now,
     remark,
     /** Set while the feather wand is out. It puts itself away when left alone. */
     toy,

@@ -3,7 +3,10 @@
 
 import { moodOf } from '@pawchime/shared/care/mood';
 import { RoomSimulation } from '@pawchime/shared/room/simulation/roomSimulation';
-import type { RoomView } from '@pawchime/shared/room/simulation/types';
+import type {
+  RoomContents,
+  RoomView,
+} from '@pawchime/shared/room/simulation/types';
 import type { State } from '../../db/state';
 import { createSignal } from '../../helpers/signal';
 import type { Core } from '../core/core';
@@ -18,7 +21,7 @@ export interface Scene extends RoomView {
   showing: number;
   /** The instant whose depths give the drawing order until the next scene. */
   at: number;
-  /** False for the scene that is laid out before anybody has looked. */
+  /** False for a scene that is laid out before anybody has looked. */
   isLive: boolean;
 }
 
@@ -28,87 +31,98 @@ interface Run {
   simulation: RoomSimulation;
 }
 
-function hasRoomChanged(state: State, before: State): boolean {
+function haveContentsChanged(state: State, before: State): boolean {
   return (
     state.cats !== before.cats ||
     state.furniture !== before.furniture ||
-    state.souvenirs !== before.souvenirs ||
-    state.settings.currentRoomId !== before.settings.currentRoomId
+    state.souvenirs !== before.souvenirs
   );
+}
+
+function contentsWithMoods(state: State, at: number): RoomContents {
+  const contents = roomContents(state, state.settings.currentRoomId);
+  const cats = contents.cats.map(cat => {
+    const saved = state.cats[cat.id];
+    return { ...cat, mood: saved && moodOf(saved, at) };
+  });
+  return { ...contents, cats };
 }
 
 export function createStage({ store, clock, platform }: Core) {
   const scene = createSignal<Scene | null>(null);
   let run: Run | undefined;
-  let isPlaying = false;
+  let isLive = false;
   let showing = 0;
   let cancelTimer = () => {};
+
+  function show({ simulation, roomId }: Run, at: number): void {
+    cancelTimer();
+    if (isLive) {
+      const wakeAt = Math.min(
+        simulation.nextChangeAt(),
+        simulation.nextRestackAt()
+      );
+      cancelTimer = clock.after(Math.max(SHORTEST_WAIT_MS, wakeAt - at), () =>
+        direct((room, now) => room.advance(now))
+      );
+    }
+    scene.set({ ...simulation.view(), roomId, showing, at, isLive });
+  }
 
   /** Does nothing while nobody watches. */
   function direct<T>(
     action: (simulation: RoomSimulation, at: number) => T
   ): T | undefined {
-    if (!run || !isPlaying) return undefined;
-    const { simulation, roomId } = run;
-    const at = clock.now();
-    const result = action(simulation, at);
-    const wakeAt = Math.min(
-      simulation.nextChangeAt(),
-      simulation.nextRestackAt()
-    );
-    cancelTimer();
-    cancelTimer = clock.after(Math.max(SHORTEST_WAIT_MS, wakeAt - at), () =>
-      direct((room, now) => room.advance(now))
-    );
-    scene.set({ ...simulation.view(), roomId, showing, at, isLive: true });
+    if (!run || !isLive) return undefined;
+    const at = run.simulation.timeAt(clock.now());
+    const result = action(run.simulation, at);
+    show(run, at);
     return result;
   }
 
-  function takeContents(): void {
+  function startShowing(): void {
     const state = store.get();
     const roomId = state.settings.currentRoomId;
     const timeZone = clock.timeZone();
     const at = clock.now();
-    const contents = roomContents(state, roomId);
-    contents.cats = contents.cats.map(cat => {
-      const saved = state.cats[cat.id];
-      return { ...cat, mood: saved && moodOf(saved, at) };
-    });
-    if (run?.roomId !== roomId || run.timeZone !== timeZone) {
+    const contents = contentsWithMoods(state, at);
+    if (run?.roomId === roomId && run.timeZone === timeZone) {
+      run.simulation.resume(contents, at, scene.get()?.isLive ?? false);
+    } else {
       const seed = platform.system.newSeed();
       const setup = { ...contents, seed, at, timeZone };
       run = { roomId, timeZone, simulation: new RoomSimulation(setup) };
-      showing++;
     }
-    direct((room, now) => room.update(contents, now));
+    showing++;
+    show(run, run.simulation.timeAt(at));
   }
 
   store.subscribe((state, before) => {
-    if (isPlaying && hasRoomChanged(state, before)) takeContents();
+    if (!isLive) return;
+    if (state.settings.currentRoomId !== run?.roomId) startShowing();
+    else if (haveContentsChanged(state, before))
+      direct((room, at) =>
+        room.update(contentsWithMoods(state, clock.now()), at)
+      );
   });
 
   return {
     scene: { get: scene.get, subscribe: scene.subscribe },
     direct,
+    /** The time that the scene's motions go by. It stands still while nobody watches. */
+    now: (): number =>
+      run && isLive
+        ? run.simulation.timeAt(clock.now())
+        : (scene.get()?.at ?? 0),
     layOut(): void {
-      if (scene.get()) return;
-      takeContents();
-      if (run)
-        scene.set({
-          ...run.simulation.view(),
-          roomId: run.roomId,
-          showing,
-          at: clock.now(),
-          isLive: false,
-        });
+      if (!isLive) startShowing();
     },
     play(): void {
-      isPlaying = true;
-      showing++;
-      takeContents();
+      isLive = true;
+      startShowing();
     },
     pause(): void {
-      isPlaying = false;
+      isLive = false;
       cancelTimer();
     },
   };

@@ -1,5 +1,5 @@
-// Once after launch, and a piece at a time, does the work that would slow the
-// room's first opening: reading personalities, painting furniture, seating cats.
+// Each time the app is opened, and a piece at a time, does the work that would
+// slow the room's opening: reading personalities, painting furniture, seating cats.
 
 import { personalityOf } from '@pawchime/shared/personality/corrections';
 import { furnitureArt } from '@pawchime/shared/room/furniture/art';
@@ -7,37 +7,46 @@ import { SECOND } from '@pawchime/shared/time/localTime';
 import type { Core } from '../core/core';
 import { catsIn, itemsIn } from './roomContents';
 
-const AFTER_LAUNCH_MS = 1.5 * SECOND;
+const AFTER_OPENING_MS = 1.5 * SECOND;
 const BETWEEN_PIECES_MS = 16;
 
-export function warmUpAfterLaunch(
+export function warmUpOnOpening(
   { store, clock, platform, lifecycle }: Core,
   seatCats: () => void
 ) {
+  const { isOpen } = platform.system;
   let cancel = () => {};
+  let unsubscribe = () => {};
 
   function workThrough([piece, ...rest]: (() => unknown)[], afterMs: number) {
     if (!piece) return;
     cancel = clock.after(afterMs, () => {
-      if (!platform.system.isOpen.get()) return;
       piece();
       workThrough(rest, BETWEEN_PIECES_MS);
     });
   }
 
+  function warmUpIfOpen(): void {
+    cancel();
+    if (!isOpen.get()) return;
+    const state = store.get();
+    const roomId = state.settings.currentRoomId;
+    const readings = catsIn(state, roomId).map(cat => () => personalityOf(cat));
+    const paintings = itemsIn(state, roomId).map(
+      item => () => furnitureArt(item.catalogId)
+    );
+    const seating = readings.length > 0 ? [seatCats] : [];
+    workThrough([...readings, ...paintings, ...seating], AFTER_OPENING_MS);
+  }
+
   lifecycle.add({
     start() {
-      const state = store.get();
-      const roomId = state.settings.currentRoomId;
-      const readings = catsIn(state, roomId).map(
-        cat => () => personalityOf(cat)
-      );
-      const paintings = itemsIn(state, roomId).map(
-        item => () => furnitureArt(item.catalogId)
-      );
-      const seating = readings.length > 0 ? [seatCats] : [];
-      workThrough([...readings, ...paintings, ...seating], AFTER_LAUNCH_MS);
+      unsubscribe = isOpen.subscribe(warmUpIfOpen);
+      warmUpIfOpen();
     },
-    stop: () => cancel(),
+    stop() {
+      unsubscribe();
+      cancel();
+    },
   });
 }

@@ -13,9 +13,10 @@ import { litCat } from './lighting';
 /** The point is the clip's top left corner. */
 type PlacedClip = Point & { clip: Clip };
 
-interface Figure {
+export interface Figure {
   body: PlacedClip;
   emote: PlacedClip | null;
+  hasShadow: boolean;
   /** From the feet to the tips of the ears, or to the halo. */
   height: number;
 }
@@ -70,6 +71,7 @@ export function figureOf(
   return {
     body: { clip, x: -CAT_SIZE / 2, y: -CAT_SIZE - lift },
     emote: effect && !isStill ? placeEmote(effect, head) : null,
+    hasShadow: place !== 'inside' && animation !== 'climb',
     height,
   };
 }

@@ -5,6 +5,7 @@ import type { Point } from '../../pixels/image';
 import { createRandom } from '../../random/random';
 import { SECOND } from '../../time/localTime';
 import { itemDepth } from '../depth';
+import { endAbsence, LONGEST_GLANCE_AWAY, startAfresh } from './absence';
 import { startActivity } from './activity';
 import {
   fillBowls,
@@ -17,22 +18,13 @@ import {
 } from './care';
 import { conditionsAt } from './conditions';
 import { setContents } from './contents';
-import { tidyForgottenObjects } from './objects';
 import { Seating } from './seating';
 import { nextRestackAt } from './stacking';
 import type { Cat, Room } from './state';
-import {
-  dismissCat,
-  nextChangeAt,
-  playUntil,
-  releaseLonePartners,
-  setClock,
-} from './timeline';
+import { nextChangeAt, playUntil, releaseLonePartners } from './timeline';
 import type { RoomContents, RoomSetup, RoomView } from './types';
 import { viewOf } from './view';
 
-/** A call this late means that nobody was watching. */
-const LONGEST_CATCH_UP = 20 * SECOND;
 /** Low enough that the user soon has bowls to fill. */
 const FOOD_LEFT_ON_OPENING = 1 / 3;
 
@@ -45,6 +37,7 @@ export class RoomSimulation {
     this.contents = contents;
     this.room = {
       now: at,
+      lag: 0,
       timeZone,
       random: createRandom(seed),
       onActivity,
@@ -59,6 +52,11 @@ export class RoomSimulation {
       toy: null,
     };
     setContents(this.room, contents);
+  }
+
+  /** The room's own time, which every call but `resume` takes. */
+  timeAt(clockAt: number): number {
+    return clockAt - this.room.lag;
   }
 
   /** The same object until something in it changes. */
@@ -85,7 +83,7 @@ export class RoomSimulation {
   /** Brings the room up to `at`, skipping any long gap or change of clock. */
   advance(at: number): void {
     const { now } = this.room;
-    if (at > this.nextChangeAt() + LONGEST_CATCH_UP || at < now - SECOND)
+    if (at > this.nextChangeAt() + LONGEST_GLANCE_AWAY || at < now - SECOND)
       this.skipTo(at);
     else this.playUntil(Math.max(at, now));
   }
@@ -97,14 +95,14 @@ export class RoomSimulation {
 
   /** Ends every activity, and finds the cats in the middle of others at `at`. */
   skipTo(at: number): void {
-    const { room } = this;
-    for (const cat of room.cats) dismissCat(room, cat);
-    if (at < room.now) room.objects = [];
-    for (const object of room.objects) object.claim = undefined;
-    room.toy = null;
-    setClock(room, at);
-    tidyForgottenObjects(room);
-    setContents(room, this.contents);
+    startAfresh(this.room, at);
+    setContents(this.room, this.contents);
+  }
+
+  /** Carries on after a time unwatched. A room that was never seen need not change. */
+  resume(contents: RoomContents, clockAt: number, wasSeen: boolean): void {
+    endAbsence(this.room, clockAt, wasSeen);
+    this.update(contents, this.room.now);
   }
 
   update(contents: RoomContents, at: number): void {

@@ -48,11 +48,14 @@ export interface LooseObject {
 export interface Conditions {
   ambience: Ambience;
   dayPart: DayPart;
+  /** By the clock, not in the room's own time. */
   holdUntil: number;
 }
 
 export interface Room {
   now: number;
+  /** How far `now` is behind the clock, from standing still unwatched. */
+  lag: number;
   readonly timeZone: string;
   readonly random: Random;
   readonly onActivity: RoomSetup['onActivity'];

@@ -21,14 +21,14 @@ function dueAt(cat: Cat): number {
 export function nextChangeAt(room: Room): number {
   return room.cats.reduce(
     (soonest, cat) => Math.min(soonest, dueAt(cat)),
-    room.conditions.holdUntil
+    room.conditions.holdUntil - room.lag
   );
 }
 
 export function setClock(room: Room, at: number): void {
-  if (at < room.now || at >= room.conditions.holdUntil) {
-    room.conditions = conditionsAt(at, room.timeZone, room.conditions.ambience);
-  }
+  const { now, lag, timeZone, conditions } = room;
+  if (at < now || at + lag >= conditions.holdUntil)
+    room.conditions = conditionsAt(at + lag, timeZone, conditions.ambience);
   room.now = at;
 }
 
