@@ -16,7 +16,11 @@ import {
 import { PATTERNS } from '@pawchime/shared/cats/patterns';
 import { ANIMATIONS } from '@pawchime/shared/cats/poses/animations';
 import { coatOf } from '@pawchime/shared/cats/rig/coat';
-import { figureImage, figureOf } from '@pawchime/shared/cats/rig/figure';
+import {
+  figureImage,
+  figureOf,
+  partsOf,
+} from '@pawchime/shared/cats/rig/figure';
 import { lightness, rampOf } from '@pawchime/shared/cats/rig/ramp';
 import {
   COAT_SWATCHES,
@@ -43,9 +47,10 @@ describe('frames', () => {
       for (const patternId of PATTERN_IDS) {
         const { layout, defaultColors: colors } = PATTERNS[patternId];
         const coat = coatOf(catWith({ colors }), layout, 'left');
+        const parts = partsOf(BREEDS[breedId], coat);
         for (const animation of ANIMATION_IDS) {
           for (const pose of new Set(ANIMATIONS[animation].poses)) {
-            const figure = figureOf(pose, BREEDS[breedId], coat);
+            const figure = figureOf(pose, parts);
             const isClipped = figure.layers.some(layer =>
               layer.some(({ x, y }) => x < 1 || y < 1 || x > 30 || y > 30)
             );

@@ -1,17 +1,12 @@
 // Plays a clip by stepping a strip of its frames behind a window. The strip is
 // drawn once and moved by the platform, so a frame runs no JavaScript.
 
-import {
-  createImage,
-  stamp,
-  type Clip,
-  type PixelImage,
-} from '@pawchime/shared/pixels/image';
+import type { Clip } from '@pawchime/shared/pixels/image';
+import { stripOf } from '@pawchime/shared/pixels/strip';
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, {
   css,
-  steps,
   useReducedMotion,
   type CSSKeyframesRule,
 } from 'react-native-reanimated';
@@ -20,34 +15,25 @@ import { useIsVisible } from '../hooks/useIsVisible';
 import PixelArt from './PixelArt';
 import PixelPaths from './PixelPaths';
 
-const strips = new WeakMap<Clip, { id: number; image: PixelImage }>();
-let stripCount = 0;
+/** A browser wakes its main thread whenever an animation starts over. */
+const SHORTEST_ROUND_MS = 4000;
 
-function stripOf(clip: Clip, { width, height }: PixelImage) {
-  const known = strips.get(clip);
-  if (known) return known;
-  const strip = {
-    id: stripCount++,
-    image: createImage(width * clip.frames.length, height),
-  };
-  clip.frames.forEach((frame, index) =>
-    stamp(strip.image, frame, index * width, 0)
-  );
-  strips.set(clip, strip);
-  return strip;
-}
+// New keyframes are costly, and clips share a few dozen orders.
+const slides = new Map<string, CSSKeyframesRule>();
 
-// New keyframes are costly, and strips come in few lengths.
-const slides = new Map<number, CSSKeyframesRule>();
-
-function slideBy(distance: number): CSSKeyframesRule {
+function slideThrough(lefts: number[], scale: number): CSSKeyframesRule {
+  const key = `${scale} ${lefts.join()}`;
   const slide =
-    slides.get(distance) ??
-    css.keyframes({
-      from: { transform: [{ translateX: 0 }] },
-      to: { transform: [{ translateX: -distance }] },
-    });
-  slides.set(distance, slide);
+    slides.get(key) ??
+    css.keyframes(
+      Object.fromEntries(
+        [...lefts, ...lefts.slice(-1)].map((left, frame) => [
+          `${(100 * frame) / lefts.length}%`,
+          { transform: [{ translateX: -left * scale }] },
+        ])
+      )
+    );
+  slides.set(key, slide);
   return slide;
 }
 
@@ -58,25 +44,24 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-function Strip({
-  clip,
-  scale,
-  speed = 1,
-  first,
-}: Props & { first: PixelImage }) {
+function Strip({ clip, scale, speed = 1 }: Props) {
   const isVisible = useIsVisible();
-  const { frames, frameMs, loops } = clip;
-  const { id, image } = stripOf(clip, first);
+  const { frameMs, loops } = clip;
+  const { id, image, lefts } = stripOf(clip);
+  const repeats = loops
+    ? Math.ceil(SHORTEST_ROUND_MS / frameMs / lefts.length)
+    : 1;
+  const round = Array<number[]>(repeats).fill(lefts).flat();
   return (
     <Animated.View
-      // A loop may start anywhere, so it takes over the last loop's views.
-      key={loops ? 'loop' : id}
+      // Reanimated applies new keyframes while rendering, before the new picture shows.
+      key={id}
       style={{
         width: image.width * scale,
         height: image.height * scale,
-        animationName: slideBy((image.width - first.width) * scale),
-        animationDuration: (frameMs * frames.length) / speed,
-        animationTimingFunction: steps(frames.length, 'jump-none'),
+        animationName: slideThrough(round, scale),
+        animationDuration: (frameMs * round.length) / speed,
+        animationTimingFunction: 'step-end',
         animationIterationCount: loops ? 'infinite' : 1,
         animationFillMode: 'forwards',
         animationPlayState: isVisible ? 'running' : 'paused',
@@ -100,7 +85,7 @@ export default memo(function Sprite({ clip, scale, speed, style }: Props) {
       aria-hidden
       style={[styles.window, { width: first.width * size }, style]}
     >
-      <Strip clip={clip} first={first} scale={size} speed={speed} />
+      <Strip clip={clip} scale={size} speed={speed} />
     </View>
   );
 });

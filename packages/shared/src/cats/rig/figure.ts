@@ -6,7 +6,9 @@ import { HALO } from '../art/halo';
 import type { Breed } from '../breeds';
 import {
   LEG_IDS,
+  type BodyPose,
   type Depth,
+  type HeadPose,
   type LegPose,
   type Place,
   type Pose,
@@ -59,7 +61,35 @@ function fittedLeg(leg: LegPose, fit: Fit, isHind: boolean): LegPose {
   return { ...leg, hip: place(leg.hip), toe: place(leg.toe) };
 }
 
-export function figureOf(pose: Pose, breed: Breed, coat: Coat): Figure {
+/** Frames of a clip often share a head or a trunk, which are slow to draw. */
+export function partsOf(breed: Breed, coat: Coat) {
+  return {
+    breed,
+    coat,
+    head: remembered((pose: HeadPose, rise: number) =>
+      drawHead(pose, rise, breed, coat)
+    ),
+    trunk: remembered((pose: BodyPose) => drawTrunk(pose, breed, coat)),
+  };
+}
+
+function remembered<Args extends unknown[], Part>(
+  draw: (...args: Args) => Part
+) {
+  const drawn = new Map<string, Part>();
+  return (...args: Args): Part => {
+    const key = JSON.stringify(args);
+    const part = drawn.get(key) ?? draw(...args);
+    drawn.set(key, part);
+    return part;
+  };
+}
+
+export function figureOf(
+  pose: Pose,
+  parts: ReturnType<typeof partsOf>
+): Figure {
+  const { breed, coat } = parts;
   const fit = fitOf(pose, breed);
   const limbs: Record<Depth, Layer[]> = { far: [], near: [], front: [] };
   for (const id of LEG_IDS) {
@@ -75,12 +105,12 @@ export function figureOf(pose: Pose, breed: Breed, coat: Coat): Figure {
     }));
     limbs[pose.tail.depth].push(drawTail(line, breed, coat));
   }
-  const { layer: head, crown } = drawHead(pose.head, fit.rise, breed, coat);
+  const { layer: head, crown } = parts.head(pose.head, fit.rise);
   const hasRuff =
     breed.fur === 'long' && pose.body && pose.head.view !== 'back';
   const trunk = [
     ...limbs.far,
-    pose.body ? drawTrunk(pose.body, breed, coat) : [],
+    pose.body ? parts.trunk(pose.body) : [],
     ...limbs.near,
     hasRuff ? drawRuff(crown, coat) : [],
   ];

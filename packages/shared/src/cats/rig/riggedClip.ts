@@ -8,7 +8,7 @@ import { PATTERNS } from '../patterns';
 import { ANIMATIONS } from '../poses/animations';
 import type { Pose } from '../poses/pose';
 import { coatOf } from './coat';
-import { figureImage, figureOf } from './figure';
+import { figureImage, figureOf, partsOf } from './figure';
 
 export function riggedClip(
   look: CatLook,
@@ -19,11 +19,9 @@ export function riggedClip(
 ): Clip {
   const { poses, frameMs, playsOnce } = ANIMATIONS[animation];
   const coat = coatOf(look, PATTERNS[look.patternId].layout, facing);
+  const parts = partsOf(BREEDS[look.breedId], coat);
   const draw = (pose: Pose) => {
-    const image = figureImage(
-      figureOf(pose, BREEDS[look.breedId], coat),
-      isAngel
-    );
+    const image = figureImage(figureOf(pose, parts), isAngel);
     return facing === 'left' ? image : mirrored(image);
   };
   const drawn = new Map<Pose, PixelImage>();

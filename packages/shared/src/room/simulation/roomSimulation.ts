@@ -4,7 +4,6 @@
 import type { Point } from '../../pixels/image';
 import { createRandom } from '../../random/random';
 import { SECOND } from '../../time/localTime';
-import { itemDepth } from '../depth';
 import { endAbsence, LONGEST_GLANCE_AWAY, startAfresh } from './absence';
 import { startActivity } from './activity';
 import {
@@ -75,7 +74,7 @@ export class RoomSimulation {
     const { cats, objects } = this.view();
     return nextRestackAt(
       [...cats.map(cat => cat.segment), ...objects.map(each => each.motion)],
-      this.room.items.flatMap(item => Object.values(itemDepth(item))),
+      this.room.items,
       this.room.now
     );
   }
