@@ -3,7 +3,7 @@
 import { BOARD_COLORS, drawingImage } from '@pawchime/shared/cats/drawing';
 import { CAT_SIZE } from '@pawchime/shared/cats/look';
 import { tracePaths } from '@pawchime/shared/pixels/paths';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
@@ -20,22 +20,35 @@ function linesEvery(cells: number): string {
 const GRIDS = [linesEvery(1), linesEvery(8)];
 const MIRROR_LINE = `M${CAT_SIZE / 2} 0v${CAT_SIZE}`;
 
-/** Only the cells that the finger has changed, so a stroke renders one path. */
-function Stroke({ board }: { board: Board }) {
-  const { colors } = useTheme();
-  const { drawing } = useSignal(board.history);
-  const stroke = useSignal(board.stroke);
-  if (!stroke) return null;
+interface RowProps {
+  y: number;
+  before: string;
+  after: string;
+}
 
+const StrokeRow = memo(function StrokeRow({ y, before, after }: RowProps) {
+  const { colors } = useTheme();
   let outline = '';
   let paint = '';
-  for (let cell = 0; cell < stroke.length; cell++) {
-    if (stroke[cell] === drawing[cell]) continue;
-    outline += `M${cell % CAT_SIZE} ${Math.floor(cell / CAT_SIZE)}h1v1h-1z`;
-    paint = stroke.charAt(cell);
+  for (let x = 0; x < CAT_SIZE; x++) {
+    if (after[x] === before[x]) continue;
+    outline += `M${x} ${y}h1v1h-1z`;
+    paint = after.charAt(x);
   }
   const fill = BOARD_COLORS[parseInt(paint, 16)] ?? colors.progressTrack;
   return <Path d={outline} fill={fill} />;
+});
+
+/** The cells that the finger has changed. A move renders only the rows it crossed. */
+function Stroke({ board }: { board: Board }) {
+  const { drawing } = useSignal(board.history);
+  const stroke = useSignal(board.stroke) ?? drawing;
+  return Array.from({ length: CAT_SIZE }, (_, y) => {
+    const rowOf = (cells: string) =>
+      cells.slice(y * CAT_SIZE, (y + 1) * CAT_SIZE);
+    const row = { y, before: rowOf(drawing), after: rowOf(stroke) };
+    return row.after !== row.before && <StrokeRow key={y} {...row} />;
+  });
 }
 
 /** Its own picture, so that a stroke repaints neither the cells nor the grid. */

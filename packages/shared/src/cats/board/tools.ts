@@ -21,9 +21,11 @@ function touchedBy({ isMirrored }: Brush, cell: Point): Point[] {
 }
 
 function painted(drawing: string, indices: number[], { color }: Brush): string {
-  const cells = drawing.split('');
-  for (const index of indices) cells[index] = color?.toString(16) ?? '.';
-  return cells.join('');
+  const paint = color?.toString(16) ?? '.';
+  return indices.reduce(
+    (cells, index) => cells.slice(0, index) + paint + cells.slice(index + 1),
+    drawing
+  );
 }
 
 /** Joins two cells without a gap. Either may lie off the board. */

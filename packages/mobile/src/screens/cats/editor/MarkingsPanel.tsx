@@ -1,8 +1,12 @@
 // What tells one cat from another: socks and patches, a notched ear, the tail.
 
-import { markingsSchema, type Markings } from '@pawchime/shared/cats/look';
+import {
+  markingsSchema,
+  type CatAppearance,
+  type Markings,
+} from '@pawchime/shared/cats/look';
 import { COAT_SWATCHES } from '@pawchime/shared/cats/swatches';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import { useAppearance, useCatField } from './catForm';
@@ -25,12 +29,14 @@ const PATCHES = PATCH_IDS.map((id): Part => ({
   isPaired: id.endsWith('Paw'),
 }));
 
-function EarAndTail() {
+const EarAndTailPickers = memo(function EarAndTailPickers({
+  cat,
+}: {
+  cat: CatAppearance;
+}) {
   const { t } = useTranslation();
   const [ear, setEar] = useCatField('markings.notchedEar');
   const [tail, setTail] = useCatField('markings.tail');
-  // Each change redraws the pictures too, which the preview should not wait for.
-  const cat = useDeferredValue(useAppearance());
   const marked = (change: Partial<Markings>) => ({
     ...cat,
     markings: { ...cat.markings, ...change },
@@ -55,6 +61,11 @@ function EarAndTail() {
       />
     </>
   );
+});
+
+/** Each change redraws these pictures too, which the preview should not wait for. */
+function EarAndTail() {
+  return <EarAndTailPickers cat={useDeferredValue(useAppearance())} />;
 }
 
 export default function MarkingsPanel() {

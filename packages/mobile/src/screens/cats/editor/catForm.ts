@@ -52,7 +52,7 @@ export function useCatField<Name extends FieldPath<CatFields>>(name: Name) {
   return [useWatch({ control, name }), change] as const;
 }
 
-function appearanceOf(fields: CatFields): CatAppearance {
+export function appearanceOf(fields: CatFields): CatAppearance {
   const { breedId, patternId, colors, markings, drawing, isAngel } = fields;
   // The form changes nested values in place, so a change shows only in a copy.
   return {
