@@ -18,7 +18,7 @@ import type { TabRoutes } from './types';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 56;
-const PRELOAD_AFTER_MS = 2.5 * SECOND;
+const PRELOAD_AFTER_MS = 1.5 * SECOND;
 const TABS = [
   { name: 'Home', icon: 'home', component: HomeScreen },
   { name: 'LivingRoom', icon: 'sofa', component: LivingRoomScreen },

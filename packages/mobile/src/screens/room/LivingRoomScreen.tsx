@@ -3,6 +3,7 @@
 import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useEffect, useLayoutEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Deferred from '../../components/Deferred';
 import SceneSheet, { SHEET_HANDLE_HEIGHT } from '../../components/SceneSheet';
 import { useServices } from '../../context/ServicesContext';
 import { useIsVisible } from '../../hooks/useIsVisible';
@@ -53,14 +54,16 @@ export default function LivingRoomScreen() {
         bottom={lowSheet}
       />
       <EmptyRoomCard bottom={lowSheet} />
-      <SceneSheet stops={[lowSheet, HIGH_SHEET]}>
-        <RoomControls room={room} />
-        <PlayingTapeCallout />
-        <WhileRaised>
-          <CatList roomId={room.id} />
-        </WhileRaised>
-      </SceneSheet>
-      <Watcher />
+      <Deferred>
+        <SceneSheet stops={[lowSheet, HIGH_SHEET]}>
+          <RoomControls room={room} />
+          <PlayingTapeCallout />
+          <WhileRaised>
+            <CatList roomId={room.id} />
+          </WhileRaised>
+        </SceneSheet>
+        <Watcher />
+      </Deferred>
     </View>
   );
 }

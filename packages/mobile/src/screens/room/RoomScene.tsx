@@ -1,6 +1,7 @@
 // The living room as a picture that fills its parent, with its cats and its toy.
 
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import Deferred from '../../components/Deferred';
 import StatusBarTint from '../../components/StatusBarTint';
 import { useServices } from '../../context/ServicesContext';
 import type { Room } from '../../db/schema/rooms';
@@ -24,7 +25,8 @@ export default function RoomScene({ room, width, height, bottom }: Props) {
   const { roomLife } = useServices();
   const isToyOut = useSignal(roomLife.toy) !== null;
   const items = useStore(state => itemsIn(state, room.id));
-  const lighting = useLighting(room.backgroundId, items);
+  // A change of light repaints everything, so it is done in slices.
+  const lighting = useDeferredValue(useLighting(room.backgroundId, items));
   // The wall runs on behind the status bar, which spares a small phone a size.
   const frame = useMemo(
     () => frameRoom({ width, height, top: 0, bottom }),
@@ -33,14 +35,17 @@ export default function RoomScene({ room, width, height, bottom }: Props) {
 
   const { scale } = frame;
   const { ambience } = lighting;
-  const isWallPale = ambience.light === 'day' && room.backgroundId !== 'loft';
+  const isWallPale =
+    ambience.light === 'day' && lighting.backgroundId !== 'loft';
   return (
     <>
       <StatusBarTint isOverPale={isWallPale} />
       <RoomBackdrop frame={frame} lighting={lighting}>
-        <WindowWeather lighting={lighting} scale={scale} />
-        <RoomLife roomId={room.id} ambience={ambience} scale={scale} />
-        <RoomFurniture items={items} lighting={lighting} scale={scale} />
+        <Deferred>
+          <WindowWeather lighting={lighting} scale={scale} />
+          <RoomLife roomId={room.id} ambience={ambience} scale={scale} />
+          <RoomFurniture items={items} lighting={lighting} scale={scale} />
+        </Deferred>
       </RoomBackdrop>
       {isToyOut && <FeatherWand frame={frame} />}
       <RoomTopBar />

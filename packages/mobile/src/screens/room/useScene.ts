@@ -5,6 +5,14 @@ import { startTransition, useLayoutEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { Scene } from '../../services/roomLife/stage';
 
+/** Posing more than this before the first frame would hold up the opening. */
+const MOST_CATS_AT_ONCE = 32;
+
+const isUrgent = (next: Scene | null, before: Scene | null) =>
+  next?.isLive &&
+  next.showing !== before?.showing &&
+  next.cats.length <= MOST_CATS_AT_ONCE;
+
 /** `select` must keep its identity, and must not build a new object. */
 export function useScene<Part>(
   select: (scene: Scene) => Part
@@ -15,7 +23,7 @@ export function useScene<Part>(
     setShown(partOf(scene.get(), select));
     return scene.subscribe((next, before) => {
       const part = partOf(next, select);
-      if (next?.isLive && next.showing !== before?.showing) setShown(part);
+      if (isUrgent(next, before)) setShown(part);
       else if (part !== partOf(before, select))
         startTransition(() => setShown(part));
     });

@@ -7,8 +7,8 @@ import { SECOND } from '@pawchime/shared/time/localTime';
 import type { Core } from '../core/core';
 import { catsIn, itemsIn } from './roomContents';
 
-const AFTER_OPENING_MS = 1.5 * SECOND;
-const BETWEEN_PIECES_MS = 16;
+const AFTER_OPENING_MS = 0.5 * SECOND;
+const BETWEEN_PIECES_MS = 4;
 
 export function warmUpOnOpening(
   { store, clock, platform, lifecycle }: Core,

@@ -9,7 +9,7 @@ import { dismissCat, queueHabits, setClock } from './timeline';
 
 export const LONGEST_GLANCE_AWAY = 20 * SECOND;
 /** That is every cat in most homes. The rest of a crowd are found as they were. */
-const MOST_CATS_TO_MOVE_ON = 8;
+const MOST_CATS_TO_MOVE_ON = 5;
 
 /** Sends every cat out, and sets the room's time to `at`. */
 export function startAfresh(room: Room, at: number): void {
@@ -35,13 +35,12 @@ function dismissThoseDoneBy(room: Room, at: number): void {
 export function endAbsence(room: Room, clockAt: number, wasSeen: boolean) {
   const at = clockAt - room.lag;
   const awayMs = at - room.now;
-  const { ambience, dayPart } = room.conditions;
+  const { ambience } = room.conditions;
   const conditions = conditionsAt(clockAt, room.timeZone, ambience);
-  const isAnotherTimeOfDay =
-    Math.abs(awayMs) >= HOUR ||
-    conditions.ambience !== ambience ||
-    conditions.dayPart !== dayPart;
-  if (isAnotherTimeOfDay) return startAfresh(room, at);
+  const hasWeatherTurned =
+    conditions.ambience.temperature !== ambience.temperature;
+  if (hasWeatherTurned || Math.abs(awayMs) >= HOUR)
+    return startAfresh(room, at);
 
   room.lag += awayMs;
   room.conditions = conditions;
