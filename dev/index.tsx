@@ -2,7 +2,7 @@
 // phone frame; the frame, or a narrow window, gets the app on its stand-ins.
 
 import '@expo/metro-runtime';
-import App from '@pawchime/mobile/App';
+import { App } from '@pawchime/mobile/App';
 import { useSignal } from '@pawchime/mobile/src/hooks/useStore';
 import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';

@@ -28,7 +28,8 @@ function RunningApp() {
   );
 }
 
-export default function App({ launch }: { launch: Launch }) {
+/** A named export, so that no screen loads before this is first rendered. */
+export function App({ launch }: { launch: Launch }) {
   const outcome = useSignal(launch);
   switch (outcome.status) {
     case 'starting':

@@ -7,7 +7,7 @@ import 'intl-pluralrules';
 
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import App from './App';
+import { App } from './App';
 import { createPhonePlatform } from './src/platform/phonePlatform';
 import { launch } from './src/services/launch';
 

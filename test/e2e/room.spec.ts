@@ -155,3 +155,21 @@ test('with reduced motion the cats are still, and still answer', async ({
   await expect(catsDoing(app, /having a meal/)).toBeVisible();
   expect(await runningAnimations(app)).toBe(0);
 });
+
+test('a room that was left carries on, and takes up a change of weather', async ({
+  app,
+}) => {
+  await app.open({ samples: ['cat'], at: '2027-01-10T17:50:00+08:00' });
+  await enterRoom(app);
+  await app.button('Feed').click();
+  await app.role('tab', 'Settings').click();
+  await enterRoom(app);
+  await expect(catsDoing(app, /having a meal/)).toBeVisible();
+  await expect.poll(() => runningAnimations(app)).toBeGreaterThan(0);
+
+  await app.role('tab', 'Settings').click();
+  await app.screen.evaluate(() => window.pawchime.phone.wait(15 * 60_000));
+  await enterRoom(app);
+  await expect(catsDoing(app, /curling up in bed/)).toBeVisible();
+  await expect(app.text('Cold · Winter')).toBeVisible();
+});

@@ -31,6 +31,7 @@ export const ACTIONS = [
   'addCat',
   'editCat',
   'removeCat',
+  'lookAway',
 ] as const;
 
 interface Action {
@@ -78,6 +79,7 @@ export class Inspector {
   private readonly simulation: RoomSimulation;
   private room: RoomSetup;
   private now: number;
+  private awayMs = 0;
   private newcomers = 0;
   private seen: { view: RoomView; room: RoomSetup } | undefined;
 
@@ -138,6 +140,13 @@ export class Inspector {
           ],
         }),
       removeCat: () => this.update({ cats: otherCats }),
+      lookAway: () => {
+        this.awayMs += index * 10_000;
+        if (x % 2) this.room = { ...this.room, items: otherItems };
+        simulation.resume(this.room, now + this.awayMs, true);
+        // A cat may be found anywhere.
+        this.seen = undefined;
+      },
     };
     effects[kind]();
     this.inspect();

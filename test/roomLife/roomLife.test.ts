@@ -127,3 +127,21 @@ test('nothing runs while nobody watches, and the room has moved on afterwards', 
   roomLife.watch();
   expect(view().interests).toContain('box');
 });
+
+test('opening the app lays out the scene that the room will open on', async () => {
+  const { phone, roomLife, stopWatching, view } = await watchCat();
+  stopWatching();
+  phone.isOpen.set(false);
+  const left = view();
+  await phone.wait(3 * HOUR);
+  expect(view()).toBe(left);
+
+  phone.isOpen.set(true);
+  await phone.wait(MINUTE);
+  const prepared = view();
+  expect(prepared).not.toBe(left);
+  expect(roomLife.remark.get()).toBeNull();
+  roomLife.watch();
+  expect(view()).toBe(prepared);
+  expect(roomLife.now()).toBeLessThan(prepared.segment.endAt);
+});
