@@ -173,3 +173,22 @@ test('a room that was left carries on, and takes up a change of weather', async 
   await expect(catsDoing(app, /curling up in bed/)).toBeVisible();
   await expect(app.text('Cold · Winter')).toBeVisible();
 });
+
+test('the sheet stays where its handle drags it, and lists the cats there', async ({
+  app,
+  page,
+}) => {
+  await app.open({ samples: ['cat'] });
+  await enterRoom(app);
+  const handle = app.button('Raise or lower the panel');
+  await expect(handle).toBeInViewport();
+  await handle.hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 280, { steps: 20 });
+  await expect(app.button('Pet Mikan')).toBeInViewport();
+  await page.mouse.up();
+  await app.button('Pet Mikan').click();
+  await expect(app.button(/Mood 65 of 100/)).toBeInViewport();
+  await handle.press('Enter');
+  await expect(app.button('Pet Mikan')).toBeHidden();
+});

@@ -4,9 +4,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { RADIUS, SPACE } from '../theme/theme';
 
@@ -23,14 +29,23 @@ function Handle() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const sheet = useBottomSheet();
+  const pressedY = useRef(NaN);
+
+  function handlePress({ nativeEvent }: GestureResponderEvent) {
+    // A drag with a mouse ends in a click, since the handle has come along.
+    if (Math.abs(nativeEvent.pageY - pressedY.current) > SHEET_HANDLE_HEIGHT)
+      return;
+    if (sheet.animatedIndex.get() < 0.5) sheet.expand();
+    else sheet.collapse();
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={t('common.sheetHandle')}
       hitSlop={SPACE.m}
-      onPress={() =>
-        sheet.animatedIndex.get() < 0.5 ? sheet.expand() : sheet.collapse()
-      }
+      onPressIn={event => (pressedY.current = event.nativeEvent.pageY)}
+      onPress={handlePress}
       style={styles.handle}
     >
       <View style={[styles.grip, { backgroundColor: colors.border }]} />
