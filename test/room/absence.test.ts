@@ -4,11 +4,11 @@ import { RoomSimulation } from '@pawchime/shared/room/simulation/roomSimulation'
 import { HOUR, MINUTE, SECOND } from '@pawchime/shared/time/localTime';
 import { MORNING, plainCats, setup, taipei } from './support';
 
-function comeBack({ cats = 24, at = MORNING, awayMs, wasSeen = true }) {
+function comeBack({ cats = 24, at = MORNING, awayMs, mostMoved = 5 }) {
   const contents = setup({ at, cats: plainCats(cats) });
   const room = new RoomSimulation(contents);
   const before = room.view().cats;
-  room.resume(contents, at + awayMs, wasSeen);
+  room.resume(contents, at + awayMs, mostMoved);
   expect(room.view().cats).toHaveLength(cats);
   const moved = room.view().cats.filter(cat => !before.includes(cat)).length;
   return { room, moved };
@@ -20,8 +20,8 @@ test('after a glance away it carries on from the same instant', () => {
   expect(room.timeAt(MORNING + 15 * SECOND)).toBe(MORNING);
 });
 
-test('a scene that nobody saw is as good as a new one', () => {
-  expect(comeBack({ awayMs: 30 * MINUTE, wasSeen: false }).moved).toBe(0);
+test.each([0, 24])('half an hour can be made to move %d cats', mostMoved => {
+  expect(comeBack({ awayMs: 30 * MINUTE, mostMoved }).moved).toBe(mostMoved);
 });
 
 test('half an hour moves every cat of a small home, and a few of a crowd', () => {
@@ -42,7 +42,7 @@ test('cold that set in meanwhile shows at once', () => {
     cats: 1,
     at,
     awayMs: 2 * MINUTE,
-    wasSeen: false,
+    mostMoved: 0,
   });
   expect(room.view().cats[0].behaviourId).toBe('curlInBed');
 });

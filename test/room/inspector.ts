@@ -143,7 +143,7 @@ export class Inspector {
       lookAway: () => {
         this.awayMs += index * 10_000;
         if (x % 2) this.room = { ...this.room, items: otherItems };
-        simulation.resume(this.room, now + this.awayMs, true);
+        simulation.resume(this.room, now + this.awayMs, y + 3);
         // A cat may be found anywhere.
         this.seen = undefined;
       },

@@ -14,6 +14,8 @@ import { roomContents } from './roomContents';
 
 /** Changes closer together than this are drawn as one. */
 const SHORTEST_WAIT_MS = 40;
+/** Every cat of most homes. Each one more must be drawn while the user waits. */
+const MOST_MOVED_WHILE_OPENING = 5;
 
 export interface Scene extends RoomView {
   roomId: string;
@@ -80,6 +82,12 @@ export function createStage({ store, clock, platform }: Core) {
     return result;
   }
 
+  function mostCatsToMove(): number {
+    // A scene that nobody saw is as good as a new one.
+    if (!scene.get()?.isLive) return 0;
+    return isLive ? MOST_MOVED_WHILE_OPENING : Infinity;
+  }
+
   function startShowing(): void {
     const state = store.get();
     const roomId = state.settings.currentRoomId;
@@ -87,7 +95,7 @@ export function createStage({ store, clock, platform }: Core) {
     const at = clock.now();
     const contents = contentsWithMoods(state, at);
     if (run?.roomId === roomId && run.timeZone === timeZone) {
-      run.simulation.resume(contents, at, scene.get()?.isLive ?? false);
+      run.simulation.resume(contents, at, mostCatsToMove());
     } else {
       const seed = platform.system.newSeed();
       const setup = { ...contents, seed, at, timeZone };

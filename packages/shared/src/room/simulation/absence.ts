@@ -8,8 +8,6 @@ import type { Cat, Room } from './state';
 import { dismissCat, queueHabits, setClock } from './timeline';
 
 export const LONGEST_GLANCE_AWAY = 20 * SECOND;
-/** That is every cat in most homes. The rest of a crowd are found as they were. */
-const MOST_CATS_TO_MOVE_ON = 5;
 
 /** Sends every cat out, and sets the room's time to `at`. */
 export function startAfresh(room: Room, at: number): void {
@@ -21,18 +19,18 @@ export function startAfresh(room: Room, at: number): void {
   tidyForgottenObjects(room);
 }
 
-function dismissThoseDoneBy(room: Room, at: number): void {
+function dismissThoseDoneBy(room: Room, at: number, most: number): void {
   const doneAt = (cat: Cat) => cat.activity?.endAt ?? room.now;
   room.cats
     .filter(cat => doneAt(cat) <= at)
     .sort((a, b) => doneAt(a) - doneAt(b))
-    .slice(0, MOST_CATS_TO_MOVE_ON)
+    .slice(0, most)
     .forEach(cat => dismissCat(room, cat));
   for (const cat of room.cats) queueHabits(room, cat);
 }
 
 /** Sends out the cats that are to be found elsewhere at `clockAt`. */
-export function endAbsence(room: Room, clockAt: number, wasSeen: boolean) {
+export function endAbsence(room: Room, clockAt: number, mostMoved: number) {
   const at = clockAt - room.lag;
   const awayMs = at - room.now;
   const { ambience } = room.conditions;
@@ -44,5 +42,5 @@ export function endAbsence(room: Room, clockAt: number, wasSeen: boolean) {
 
   room.lag += awayMs;
   room.conditions = conditions;
-  if (wasSeen && awayMs > LONGEST_GLANCE_AWAY) dismissThoseDoneBy(room, at);
+  if (awayMs > LONGEST_GLANCE_AWAY) dismissThoseDoneBy(room, at, mostMoved);
 }

@@ -98,9 +98,9 @@ export class RoomSimulation {
     setContents(this.room, this.contents);
   }
 
-  /** Carries on after a time unwatched. A room that was never seen need not change. */
-  resume(contents: RoomContents, clockAt: number, wasSeen: boolean): void {
-    endAbsence(this.room, clockAt, wasSeen);
+  /** Carries on after a time unwatched, with up to `mostMoved` cats found elsewhere. */
+  resume(contents: RoomContents, clockAt: number, mostMoved: number): void {
+    endAbsence(this.room, clockAt, mostMoved);
     this.update(contents, this.room.now);
   }
 
