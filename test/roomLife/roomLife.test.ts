@@ -120,6 +120,7 @@ test('nothing runs while nobody watches, and the room has moved on afterwards', 
   roomLife.moveToy({ x: 90, y: 160 });
   stopWatching();
   const scene = roomLife.scene.get();
+  expect(scene).toMatchObject({ isLive: false, at: roomLife.now() });
   await edit({ habits: 'Loves boxes.' });
   await phone.wait(HOUR);
   expect(roomLife.scene.get()).toBe(scene);

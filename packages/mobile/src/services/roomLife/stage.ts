@@ -23,7 +23,7 @@ export interface Scene extends RoomView {
   showing: number;
   /** The instant whose depths give the drawing order until the next scene. */
   at: number;
-  /** False for a scene that is laid out before anybody has looked. */
+  /** False while nobody watches, when everything stands still. */
   isLive: boolean;
 }
 
@@ -54,6 +54,7 @@ export function createStage({ store, clock, platform }: Core) {
   const scene = createSignal<Scene | null>(null);
   let run: Run | undefined;
   let isLive = false;
+  let wasSeen = false;
   let showing = 0;
   let cancelTimer = () => {};
 
@@ -84,7 +85,7 @@ export function createStage({ store, clock, platform }: Core) {
 
   function mostCatsToMove(): number {
     // A scene that nobody saw is as good as a new one.
-    if (!scene.get()?.isLive) return 0;
+    if (!wasSeen) return 0;
     return isLive ? MOST_MOVED_WHILE_OPENING : Infinity;
   }
 
@@ -101,6 +102,7 @@ export function createStage({ store, clock, platform }: Core) {
       const setup = { ...contents, seed, at, timeZone };
       run = { roomId, timeZone, simulation: new RoomSimulation(setup) };
     }
+    wasSeen = isLive;
     showing++;
     show(run, run.simulation.timeAt(at));
   }
@@ -130,8 +132,10 @@ export function createStage({ store, clock, platform }: Core) {
       startShowing();
     },
     pause(): void {
-      isLive = false;
-      cancelTimer();
+      direct((room, at) => {
+        room.advance(at);
+        isLive = false;
+      });
     },
   };
 }
