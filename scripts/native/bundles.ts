@@ -1,6 +1,6 @@
 // Exports the phones' Hermes bundles, and says what went into each.
 
-import { readFileSync, statSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expo, MOBILE } from './expo';
 
@@ -19,6 +19,14 @@ export interface Bundle {
 
 function readOutput<T>(file: string): T {
   return JSON.parse(readFileSync(join(OUTPUT, file), 'utf8')) as T;
+}
+
+export function assetBytes(): number {
+  const assets = join(MOBILE, 'src/assets');
+  return readdirSync(assets, { recursive: true, encoding: 'utf8' }).reduce(
+    (sum, file) => sum + statSync(join(assets, file)).size,
+    0
+  );
 }
 
 export function exportBundles(): Bundle[] {

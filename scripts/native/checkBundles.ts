@@ -1,9 +1,10 @@
-// Fails if a phone bundle holds tooling or lacks a licence notice.
+// Fails if a phone bundle holds tooling or lacks a licence notice, or if the
+// assets are too large.
 
 import assert from 'node:assert/strict';
 import shippedNotices from '../../packages/mobile/src/assets/licences.json';
 import { noticesFor } from '../licences/notices';
-import { exportBundles } from './bundles';
+import { assetBytes, exportBundles } from './bundles';
 
 const TOOLING =
   /^\/(dev|test|bench|scripts)\/|node_modules\/(@pawchime\/dev|react-native-web|sql\.js)\//;
@@ -19,6 +20,7 @@ for (const { platform, sources } of bundles) {
     []
   );
 }
+assert(assetBytes() < 25e6, 'The assets must be under 25 MB');
 assert.deepEqual(
   shippedNotices,
   noticesFor(bundles),
