@@ -36,7 +36,9 @@ export function catClip(
   mostFrames?: number
 ): Clip {
   const { drawing, isAngel } = appearance;
-  const key = `${animation},${facing},${mostFrames},${appearanceKey(appearance)}`;
+  // A drawn cat's clip always comes whole.
+  const frames = drawing ? undefined : mostFrames;
+  const key = `${animation},${facing},${frames},${appearanceKey(appearance)}`;
   const clip =
     clips.get(key) ??
     (drawing
