@@ -2,11 +2,11 @@
 
 import { ANIMATION_IDS } from '@pawchime/shared/cats/animationIds';
 import { catClip } from '@pawchime/shared/cats/catClip';
-import { DEFAULT_LOOK } from '@pawchime/shared/cats/swatches';
 import { createImage, stamp } from '@pawchime/shared/pixels/image';
 import { stripOf } from '@pawchime/shared/pixels/strip';
+import { catWith } from './appearances';
 
-const CAT = { ...DEFAULT_LOOK, drawing: null, isAngel: true };
+const CAT = catWith({ isAngel: true });
 
 test.each(ANIMATION_IDS)('%s can be read back from its strip', animation => {
   const clip = catClip(CAT, animation);

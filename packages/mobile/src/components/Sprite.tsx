@@ -1,15 +1,12 @@
 // Plays a clip by stepping a strip of its frames behind a window. The strip is
 // drawn once and moved by the platform, so a frame runs no JavaScript.
 
+import { remembered } from '@pawchime/shared/cache/remembered';
 import type { Clip } from '@pawchime/shared/pixels/image';
 import { stripOf } from '@pawchime/shared/pixels/strip';
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  css,
-  useReducedMotion,
-  type CSSKeyframesRule,
-} from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { pixelScale } from '../helpers/pixelScale';
 import { useIsVisible } from '../hooks/useIsVisible';
 import PixelArt from './PixelArt';
@@ -19,23 +16,18 @@ import PixelPaths from './PixelPaths';
 const SHORTEST_ROUND_MS = 4000;
 
 // New keyframes are costly, and clips share a few dozen orders.
-const slides = new Map<string, CSSKeyframesRule>();
-
-function slideThrough(lefts: number[], scale: number): CSSKeyframesRule {
-  const key = `${scale} ${lefts.join()}`;
-  const slide =
-    slides.get(key) ??
+const slideThrough = remembered(
+  (lefts: number[]) =>
     css.keyframes(
       Object.fromEntries(
         [...lefts, ...lefts.slice(-1)].map((left, frame) => [
           `${(100 * frame) / lefts.length}%`,
-          { transform: [{ translateX: -left * scale }] },
+          { transform: [{ translateX: -left }] },
         ])
       )
-    );
-  slides.set(key, slide);
-  return slide;
-}
+    ),
+  lefts => lefts.join()
+);
 
 interface Props {
   clip: Clip;
@@ -59,7 +51,7 @@ function Strip({ clip, scale, speed = 1 }: Props) {
       style={{
         width: image.width * scale,
         height: image.height * scale,
-        animationName: slideThrough(round, scale),
+        animationName: slideThrough(round.map(left => left * scale)),
         animationDuration: (frameMs * round.length) / speed,
         animationTimingFunction: 'step-end',
         animationIterationCount: loops ? 'infinite' : 1,

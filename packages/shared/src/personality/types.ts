@@ -1,5 +1,7 @@
 // What the app understands of a cat from the words its keeper wrote.
 
+import { localTime } from '../time/localTime';
+
 export const TRAITS = [
   'energy',
   'affection',
@@ -46,7 +48,8 @@ export interface Personality {
   habitTimes: Partial<Record<Interest, DayPart[]>>;
 }
 
-export function dayPartOf(hour: number): DayPart {
+export function dayPartAt(at: number, timeZone: string): DayPart {
+  const { hour } = localTime(at, timeZone);
   if (hour < 5 || hour >= 21) return 'night';
   if (hour < 11) return 'morning';
   return hour < 17 ? 'day' : 'evening';

@@ -13,13 +13,17 @@ interface Strip {
 const strips = new WeakMap<Clip, Strip>();
 let stripCount = 0;
 
+export function sideBySide(frames: readonly PixelImage[]): PixelImage {
+  const { width = 0, height = 0 } = frames[0] ?? {};
+  const image = createImage(width * frames.length, height);
+  frames.forEach((frame, index) => stamp(image, frame, index * width, 0));
+  return image;
+}
+
 function layOut({ frames }: Clip): Strip {
   const distinct = [...new Set(frames)];
-  const { width = 0, height = 0 } = frames[0] ?? {};
-  const image = createImage(width * distinct.length, height);
-  distinct.forEach((frame, index) => stamp(image, frame, index * width, 0));
-  const lefts = frames.map(frame => distinct.indexOf(frame) * width);
-  return { id: stripCount++, image, lefts };
+  const lefts = frames.map(frame => distinct.indexOf(frame) * frame.width);
+  return { id: stripCount++, image: sideBySide(distinct), lefts };
 }
 
 export function stripOf(clip: Clip): Strip {

@@ -1,7 +1,7 @@
 // One cat's day so far, found by looking in on the room's simulation each hour.
 
-import { dayPartOf, type DayPart } from '../personality/types';
-import { DAY, HOUR, localTime, MINUTE, nextMidnight } from '../time/localTime';
+import { dayPartAt, type DayPart } from '../personality/types';
+import { DAY, HOUR, MINUTE, nextMidnight } from '../time/localTime';
 import { BEHAVIOURS, type BehaviourId } from './behaviours/catalog';
 import type { PlacedItem } from './furniture/types';
 import { cheapest } from './simulation/cheapest';
@@ -66,7 +66,7 @@ function watchDay(cat: RoomCat, setup: DiarySetup) {
     },
   });
   for (let hourAt = midnight; hourAt <= at; hourAt += HOUR) {
-    const dayPart = dayPartOf(localTime(hourAt, timeZone).hour);
+    const dayPart = dayPartAt(hourAt, timeZone);
     if (dayPart !== parts.at(-1)?.dayPart) {
       parts.push({ dayPart, records: [] });
       if (dayPart === 'morning' || dayPart === 'evening')

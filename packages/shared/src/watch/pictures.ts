@@ -3,7 +3,7 @@
 
 import { fromByteArray } from 'base64-js';
 import type { AnimationId } from '../cats/animationIds';
-import { appearanceKey, catClip } from '../cats/catClip';
+import { appearanceKey, catClip, catStill } from '../cats/catClip';
 import { CAT_SIZE, type CatAppearance } from '../cats/look';
 import { souvenirArt } from '../encounters/souvenirs/art';
 import type { Beat } from '../encounters/streetCats/signature';
@@ -18,6 +18,7 @@ import {
 import { PALETTE } from '../pixels/palette';
 import { encodePng } from '../pixels/png';
 import { rect } from '../pixels/shapes';
+import { sideBySide } from '../pixels/strip';
 import { CAT_SHADOW, EFFECTS } from '../room/scenery/effects';
 import { drawPorthole, type Figure } from './porthole';
 import type { WatchSprite } from './protocol';
@@ -70,9 +71,7 @@ export function souvenirPicture(id: string): Picture {
 }
 
 export function portraitOf(cat: CatAppearance): Picture {
-  return picture(['portrait', appearanceKey(cat)], () =>
-    still(...catClip(cat, 'sit').frames.slice(0, 1))
-  );
+  return picture(['portrait', appearanceKey(cat)], () => still(catStill(cat)));
 }
 
 /** A rhythm as bars: tall for a strong beat, and further apart for a slow gap. */
@@ -95,8 +94,5 @@ export function rhythmPicture(beats: readonly Beat[]): Picture {
 
 export function spriteOf({ id, draw }: Picture): WatchSprite {
   const { frames, frameMs } = draw();
-  const size = frames[0]?.height ?? 0;
-  const strip = createImage(size * frames.length, size);
-  frames.forEach((frame, index) => stamp(strip, frame, size * index, 0));
-  return { id, frameMs, png: fromByteArray(encodePng(strip)) };
+  return { id, frameMs, png: fromByteArray(encodePng(sideBySide(frames))) };
 }

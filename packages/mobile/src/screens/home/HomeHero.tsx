@@ -1,7 +1,6 @@
 // The street outside, where the companion waits and says hello.
 
-import { dayPartOf } from '@pawchime/shared/personality/types';
-import { localTime } from '@pawchime/shared/time/localTime';
+import { dayPartAt } from '@pawchime/shared/personality/types';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import StreetFigure from '../../components/StreetFigure';
@@ -12,9 +11,6 @@ import { useClock } from '../../hooks/useNow';
 import { useStore } from '../../hooks/useStore';
 
 const SHORT_SCREEN = 700;
-
-const dayPartAt = (at: number, timeZone: string) =>
-  dayPartOf(localTime(at, timeZone).hour);
 
 export default function HomeHero({ apron }: { apron: number }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 // Turns a motion into styles that the platform animates by itself, so that a
 // walk or a jump runs no JavaScript between its start and its end.
 
+import { remembered } from '@pawchime/shared/cache/remembered';
 import type { Point } from '@pawchime/shared/pixels/image';
 import {
   positionAt,
@@ -13,7 +14,6 @@ import {
   cubicBezier,
   steps,
   useReducedMotion,
-  type CSSKeyframesRule,
   type CSSStyle,
 } from 'react-native-reanimated';
 import { useServices } from '../../context/ServicesContext';
@@ -29,18 +29,12 @@ export interface Travel {
 }
 
 // New keyframes are costly, and jumps come in a few dozen heights.
-const rises = new Map<number, CSSKeyframesRule>();
-
-function riseTo(height: number): CSSKeyframesRule {
-  const rise =
-    rises.get(height) ??
-    css.keyframes({
-      from: { transform: [{ translateY: 0 }] },
-      to: { transform: [{ translateY: -height }] },
-    });
-  rises.set(height, rise);
-  return rise;
-}
+const riseTo = remembered((height: number) =>
+  css.keyframes({
+    from: { transform: [{ translateY: 0 }] },
+    to: { transform: [{ translateY: -height }] },
+  })
+);
 
 function standingAt({ x, y }: Point, scale: number): Travel['glide'] {
   const snap = (value: number) => PixelRatio.roundToNearestPixel(value * scale);

@@ -132,10 +132,11 @@ export function createStage({ store, clock, platform }: Core) {
       startShowing();
     },
     pause(): void {
-      direct((room, at) => {
-        room.advance(at);
-        isLive = false;
-      });
+      if (!run || !isLive) return;
+      const at = run.simulation.timeAt(clock.now());
+      run.simulation.advance(at);
+      isLive = false;
+      show(run, at);
     },
   };
 }

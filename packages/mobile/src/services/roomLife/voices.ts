@@ -2,7 +2,7 @@
 
 import { moodOf } from '@pawchime/shared/care/mood';
 import { personalityOf } from '@pawchime/shared/personality/corrections';
-import { dayPartOf } from '@pawchime/shared/personality/types';
+import { dayPartAt } from '@pawchime/shared/personality/types';
 import { createRandom, type Random } from '@pawchime/shared/random/random';
 import { ambienceAt } from '@pawchime/shared/room/ambience';
 import {
@@ -43,14 +43,14 @@ export function createVoices(core: Core) {
   function contextOf(cat: Cat, activity: SpeechActivity): SpeechContext {
     const state = store.get();
     const now = clock.now();
-    const { date, hour } = localTime(now, clock.timeZone());
+    const { date } = localTime(now, clock.timeZone());
     return {
       language: state.settings.language,
       personality: personalityOf(cat),
       activity,
       mood: moodOf(cat, now),
       temperature: ambienceAt(now, clock.timeZone()).temperature,
-      dayPart: dayPartOf(hour),
+      dayPart: dayPartAt(now, clock.timeZone()),
       stepsToday: walkedOn(state, date).steps,
       justWalked: justEndedWalk(state, now) !== undefined,
       isAngel: cat.isAngel,

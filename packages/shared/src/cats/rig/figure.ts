@@ -1,5 +1,6 @@
 // Fits a pose to a breed's build and stacks its parts into one frame.
 
+import { remembered } from '../../cache/remembered';
 import { stamp, type PixelImage, type Point } from '../../pixels/image';
 import { BODIES } from '../art/bodies';
 import { HALO } from '../art/halo';
@@ -66,22 +67,14 @@ export function partsOf(breed: Breed, coat: Coat) {
   return {
     breed,
     coat,
-    head: remembered((pose: HeadPose, rise: number) =>
-      drawHead(pose, rise, breed, coat)
+    head: remembered(
+      ([pose, rise]: [HeadPose, number]) => drawHead(pose, rise, breed, coat),
+      JSON.stringify
     ),
-    trunk: remembered((pose: BodyPose) => drawTrunk(pose, breed, coat)),
-  };
-}
-
-function remembered<Args extends unknown[], Part>(
-  draw: (...args: Args) => Part
-) {
-  const drawn = new Map<string, Part>();
-  return (...args: Args): Part => {
-    const key = JSON.stringify(args);
-    const part = drawn.get(key) ?? draw(...args);
-    drawn.set(key, part);
-    return part;
+    trunk: remembered(
+      (pose: BodyPose) => drawTrunk(pose, breed, coat),
+      JSON.stringify
+    ),
   };
 }
 
@@ -105,7 +98,7 @@ export function figureOf(
     }));
     limbs[pose.tail.depth].push(drawTail(line, breed, coat));
   }
-  const { layer: head, crown } = parts.head(pose.head, fit.rise);
+  const { layer: head, crown } = parts.head([pose.head, fit.rise]);
   const hasRuff =
     breed.fur === 'long' && pose.body && pose.head.view !== 'back';
   const trunk = [

@@ -1,6 +1,7 @@
 // Plays an animation's poses on a cat made of a breed, a pattern and markings.
 
-import { mirrored, type Clip, type PixelImage } from '../../pixels/image';
+import { remembered } from '../../cache/remembered';
+import { mirrored, type Clip } from '../../pixels/image';
 import type { AnimationId } from '../animationIds';
 import { BREEDS } from '../breeds';
 import type { CatLook, Facing } from '../look';
@@ -20,15 +21,10 @@ export function riggedClip(
   const { poses, frameMs, playsOnce } = ANIMATIONS[animation];
   const coat = coatOf(look, PATTERNS[look.patternId].layout, facing);
   const parts = partsOf(BREEDS[look.breedId], coat);
-  const draw = (pose: Pose) => {
+  const draw = remembered((pose: Pose) => {
     const image = figureImage(figureOf(pose, parts), isAngel);
     return facing === 'left' ? image : mirrored(image);
-  };
-  const drawn = new Map<Pose, PixelImage>();
-  const frames = poses.slice(0, mostFrames).map(pose => {
-    const image = drawn.get(pose) ?? draw(pose);
-    drawn.set(pose, image);
-    return image;
   });
+  const frames = poses.slice(0, mostFrames).map(draw);
   return { frames, frameMs, loops: !playsOnce };
 }

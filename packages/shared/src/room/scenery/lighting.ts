@@ -1,9 +1,10 @@
 // Lights furniture and cats as whole objects, since a pool's rings look like
 // stains when they cross one. Cats stay brighter than furniture.
 
+import { remembered } from '../../cache/remembered';
 import { recolored, type PixelImage } from '../../pixels/image';
 import type { Ambience } from '../ambience';
-import { remembered, TONES, type Tone } from './tones';
+import { TONES, type Tone } from './tones';
 
 const variants = new WeakMap<PixelImage, Map<Tone, PixelImage>>();
 

@@ -1,5 +1,6 @@
 // Draws in scene coordinates onto an image that shows any part of the scene.
 
+import { remembered } from '../../cache/remembered';
 import {
   CLEAR,
   createImage,
@@ -11,7 +12,7 @@ import {
 } from '../../pixels/image';
 import * as shapes from '../../pixels/shapes';
 import type { Material } from './materials';
-import { hasOwnLight, remembered, TONES } from './tones';
+import { hasOwnLight, TONES } from './tones';
 
 export interface Bounds {
   x: number;

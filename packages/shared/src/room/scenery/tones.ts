@@ -1,6 +1,7 @@
 // Light as a palette swap. A tone maps brightness onto its own ramp and keeps
 // part of the hue, so night turns indigo where multiplying would give mud.
 
+import { remembered } from '../../cache/remembered';
 import {
   CLEAR,
   colorOf,
@@ -94,16 +95,6 @@ export const TONES = {
   lanternLit: rampTone('#161028 #362a4c #64547a #9c84a4 #dcc8d8', 0.66),
   starlit: rampTone('#120f26 #28244a #443e76 #5e589c #8480c4', 0.4),
 } satisfies Record<string, Tone>;
-
-/** Works each colour out once, as a picture has few colours and many pixels. */
-export function remembered(tone: Tone): Tone {
-  const known = new Map<Color, Color>();
-  return color => {
-    const swapped = known.get(color) ?? tone(color);
-    known.set(color, swapped);
-    return swapped;
-  };
-}
 
 /** Applies the tone to all but the lights, and removes the tags. */
 function finishing(tone: Tone): Tone {

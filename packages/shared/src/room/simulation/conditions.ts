@@ -1,7 +1,7 @@
 // The time of day and the weather, read once for each quarter hour.
 
-import { dayPartOf } from '../../personality/types';
-import { localTime, MINUTE } from '../../time/localTime';
+import { dayPartAt } from '../../personality/types';
+import { MINUTE } from '../../time/localTime';
 import { ambienceAt, type Ambience } from '../ambience';
 import type { Conditions } from './state';
 
@@ -19,7 +19,7 @@ export function conditionsAt(
     previous && AMBIENCE_PARTS.every(part => previous[part] === ambience[part]);
   return {
     ambience: isUnchanged ? previous : ambience,
-    dayPart: dayPartOf(localTime(at, timeZone).hour),
+    dayPart: dayPartAt(at, timeZone),
     holdUntil: (Math.floor(at / QUARTER_HOUR) + 1) * QUARTER_HOUR,
   };
 }
